@@ -1,0 +1,18 @@
+import type { Region } from '../../domain/locations';
+
+export type MaskStyle = 'avatar' | 'solid' | 'wireframe';
+export type MirrorMode = 'off' | 'leftToBoth' | 'rightToBoth' | 'hideLeft' | 'hideRight';
+
+export interface MaskSettings {
+  style: MaskStyle;
+  avatarId: string;
+  skinTint: string;
+  /** Null while the style is wireframe. */
+  eyeColour: string | null;
+  /** What `eyeColour` returns to when the style stops being wireframe. */
+  lastEyeColour: string;
+  backgroundId: string;
+  highlightedRegions: Region[];
+  mirrorMode: MirrorMode;
+  previewLocationIndex: number;
+}

@@ -1,0 +1,14 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+let loading;
+
+/** SQLite's WebAssembly build is an ES module, which Jest's sandbox cannot import for itself. */
+module.exports = class SqliteEnvironment extends TestEnvironment {
+  async setup() {
+    await super.setup();
+    // SQLite recognises blobs by `instanceof`, so both realms must share these.
+    Object.assign(this.global, { ArrayBuffer, Uint8Array });
+    this.global.loadSqlite = () =>
+      (loading ??= import('@sqlite.org/sqlite-wasm').then(sqlite => sqlite.default()));
+  }
+};
