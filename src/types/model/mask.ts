@@ -3,6 +3,9 @@ import type { Region } from '../../domain/locations';
 export type MaskStyle = 'avatar' | 'solid' | 'wireframe';
 export type MirrorMode = 'off' | 'leftToBoth' | 'rightToBoth' | 'hideLeft' | 'hideRight';
 
+/** A mirror has the subject's left on the screen's left; a viewer facing them sees it on the right. */
+export type Facing = 'mirror' | 'viewer';
+
 export interface MaskSettings {
   style: MaskStyle;
   avatarId: string;

@@ -1,0 +1,3 @@
+import { tellHost } from './host';
+
+tellHost({ type: 'ready' });

@@ -1,0 +1,49 @@
+import type { Region, Side } from '../domain/locations';
+import type { Facing, MaskSettings } from './model/mask';
+
+/** Points at the top and bottom of the picture that controls cover. */
+export interface StageInsets {
+  top: number;
+  bottom: number;
+}
+
+/** Everything about the picture that does not change from frame to frame. */
+export interface StageLook extends Pick<
+  MaskSettings,
+  'style' | 'avatarId' | 'skinTint' | 'eyeColour' | 'backgroundId'
+> {
+  highlightedRegions: readonly Region[];
+  hiddenSide: Side | null;
+  facing: Facing;
+  headStill: boolean;
+  /** Each location's resting value, which the heat map measures movement from; null is off. */
+  heatFrom: readonly number[] | null;
+  insets: StageInsets;
+}
+
+export interface PoseMessage {
+  type: 'pose';
+  serial: number;
+  /** A frame's channels, in thousandths. */
+  channels: number[];
+  /** Yaw and pitch in degrees, then zoom. */
+  orbit: [number, number, number];
+}
+
+export type ToStage = { type: 'look'; look: StageLook } | PoseMessage;
+
+export type FromStage =
+  /** The page has loaded and knows nothing yet. */
+  | { type: 'ready' }
+  /** The picture now shows the pose with this serial number. */
+  | { type: 'drawn'; serial: number }
+  /** The GL context has gone, and only a new page is sure to get another. */
+  | { type: 'lost' }
+  /** There is no WebGL 2, or a file could not be read. */
+  | { type: 'failed' };
+
+/** What a script under stage/assets/ hands to the page, as the detail of an `asset` event. */
+export interface StageAsset {
+  path: string;
+  base64: string;
+}
