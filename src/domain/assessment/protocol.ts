@@ -27,7 +27,7 @@ export const releaseCall = (step: AssessmentStep): string =>
   step === 'eyeClosure' ? 'Open your eyes' : 'Relax';
 
 /** An introduction, then a stretch of cues whose times start again from 0. */
-export interface CuedStep<Step extends AssessmentStep = AssessmentStep> {
+export interface CuedStep<Step extends string = AssessmentStep> {
   step: Step;
   introMs: number;
   cues: Cue[];
@@ -43,7 +43,7 @@ export interface Pace {
   restMs: number;
 }
 
-export function cuedStep<Step extends AssessmentStep>(step: Step, pace: Pace): CuedStep<Step> {
+export function cuedStep<Step extends string>(step: Step, pace: Pace): CuedStep<Step> {
   const { introMs, leadMs, repetitions, holdMs, restMs } = pace;
   const startOf = (repetition: number): number => leadMs + repetition * (holdMs + restMs);
   const cues = Array.from({ length: repetitions }, (_, at) => {
