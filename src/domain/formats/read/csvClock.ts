@@ -1,0 +1,109 @@
+import type { CsvHeader } from './csvHeader';
+import { numberIn } from './csvText';
+import { MS_PER_UNIT, ReadError, type ReadOptions, type TimeUnit } from './reading';
+
+/** How a file's rows are placed in time. */
+export interface Clock {
+  /** The column that it reads, or −1. */
+  at: number;
+  /** From any origin. NaN when the cell is not a time. */
+  msOf(cell: string, frameIndex: number): number;
+  /** Whether it starts again at midnight. */
+  daily?: boolean;
+  remark?: string;
+}
+
+export const TIME_UNIT_NAMES: Record<TimeUnit, string> = {
+  s: 'seconds',
+  ms: 'milliseconds',
+  us: 'microseconds',
+  ns: 'nanoseconds',
+};
+export const TIME_UNITS = Object.keys(TIME_UNIT_NAMES) as TimeUnit[];
+
+const TIME = '(t|time|timestamp|timecode|datetime|elapsed|elapsedtime|frametime)';
+const NAMES_UNIT: Record<TimeUnit, RegExp> = {
+  ms: new RegExp(`^${TIME}?(in)?(ms|msec|millis|milliseconds)$`),
+  // "ts", "times" and "timestamps" say nothing of seconds.
+  s: new RegExp(`^${TIME}?(in)?(secs?|seconds)$`),
+  us: new RegExp(`^${TIME}(in)?([uµ]s|usec|micros|microseconds)$`),
+  ns: new RegExp(`^${TIME}(in)?(ns|nsec|nanos|nanoseconds)$`),
+};
+const NAMES_TIME = new RegExp(`^${TIME}s?$`);
+const NAMES_FRAME = /^frame(index|idx|number|no|id)?$/;
+
+/** `H:MM:SS:FF.sss`, or a time of day with or without its date. */
+const TIME_OF_DAY =
+  /(?:^|[\sT])(\d+):(\d\d?):(\d\d?(?:[.,]\d+)?)(?::(\d\d?(?:[.,]\d+)?))?(?:$|[\sZ+-])/;
+/** Live Link Face counts sixtieths at every frame rate. */
+const TIMECODE_BASE = 60;
+/** Face trackers run at 4 to 330 Hz. Units differ a thousandfold, so at most one of them fits. */
+const LIKELY_STEP_MS = { least: 3, most: 250 };
+
+function timeOfDayMs(cell: string): number {
+  const parts = TIME_OF_DAY.exec(cell);
+  if (!parts) {
+    return NaN;
+  }
+  const seconds = numberIn(parts[3]) + numberIn(parts[4] ?? '0') / TIMECODE_BASE;
+  return 1000 * (3600 * +parts[1] + 60 * +parts[2] + seconds);
+}
+
+function scaled(at: number, msPerCount: number, remark?: string): Clock {
+  return { at, msOf: cell => numberIn(cell) * msPerCount, remark };
+}
+
+function onlyLikelyUnit(cells: string[]): TimeUnit | undefined {
+  const times = cells.map(numberIn).filter(Number.isFinite);
+  const steps = times.slice(1).map((time, before) => time - times[before]);
+  return TIME_UNITS.find(unit => {
+    const likely = steps
+      .map(step => step * MS_PER_UNIT[unit])
+      .filter(stepMs => stepMs >= LIKELY_STEP_MS.least && stepMs <= LIKELY_STEP_MS.most);
+    return likely.length > steps.length / 2;
+  });
+}
+
+function ownClock(names: string[], sample: string[][], timeUnit?: TimeUnit): Clock | undefined {
+  for (const [unit, pattern] of Object.entries(NAMES_UNIT)) {
+    const at = names.findIndex(name => pattern.test(name));
+    if (at >= 0) {
+      return scaled(at, MS_PER_UNIT[unit as TimeUnit]);
+    }
+  }
+  for (const [at, name] of names.entries()) {
+    if (NAMES_TIME.test(name)) {
+      const cells = sample.map(row => row[at] ?? '');
+      if (cells.some(cell => TIME_OF_DAY.test(cell))) {
+        return { at, msOf: timeOfDayMs, daily: true };
+      }
+      const unit = timeUnit ?? onlyLikelyUnit(cells);
+      if (unit) {
+        return scaled(at, MS_PER_UNIT[unit], `Times were read as ${TIME_UNIT_NAMES[unit]}.`);
+      }
+    }
+  }
+  return undefined;
+}
+
+/** The file's own times where they are clear from the header and the first rows. */
+export function clockOf(
+  { names, row }: CsvHeader,
+  sample: string[][],
+  options: ReadOptions,
+): Clock {
+  const own = ownClock(names, sample, options.timeUnit);
+  if (own) {
+    return own;
+  }
+  if (options.rateHz) {
+    const stepMs = 1000 / options.rateHz;
+    const remark = `Times were worked out from the rate given, ${options.rateHz} frames a second.`;
+    const at = names.findIndex(name => NAMES_FRAME.test(name));
+    return at >= 0 ? scaled(at, stepMs, remark) : { at, msOf: (_, i) => i * stepMs, remark };
+  }
+  const place = `row ${row}`;
+  throw names.some(name => NAMES_TIME.test(name))
+    ? new ReadError('The unit of the time column is unclear.', { place, question: 'timeUnit' })
+    : new ReadError('There is no time column, such as tMs.', { place, question: 'rateHz' });
+}

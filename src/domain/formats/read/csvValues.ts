@@ -1,0 +1,117 @@
+import { CHANNEL_KEYS, TRACKED } from '../../frame';
+import type { ChannelColumn, CsvHeader } from './csvHeader';
+import type { CsvSource } from './csvSource';
+import { isMissing, numberIn } from './csvText';
+import { ReadError, quoted, rowError } from './reading';
+
+/** Trackers stray a little outside 0–1. Further out, the column is on another scale. */
+const STRAY = 0.5;
+const NO = /^\s*(0([.,]0*)?|false|no)\s*$/i;
+
+/** A row that stops early: harmless at the end of a file, and a fault anywhere else. */
+export class IncompleteRow extends ReadError {
+  constructor(row: number, reason: string) {
+    super(reason, { place: `row ${row}` });
+  }
+}
+
+function numberAt(cells: string[], { at, title }: ChannelColumn, row: number): number {
+  const cell = cells[at];
+  const value = numberIn(cell);
+  if (!Number.isNaN(value)) {
+    return value;
+  }
+  if (isMissing(cell)) {
+    throw new IncompleteRow(row, `${title} has no value.`);
+  }
+  const reason = `${title} is ${quoted(cell)}, which is not a number.`;
+  throw at === cells.length - 1 ? new IncompleteRow(row, reason) : rowError(row, reason);
+}
+
+function clampedAt(cells: string[], column: ChannelColumn, row: number): number {
+  const value = numberAt(cells, column, row);
+  if (value < -STRAY || value > 1 + STRAY) {
+    throw rowError(row, `${column.title} is ${value}, but values run from 0 to 1.`);
+  }
+  return value > 1 ? 1 : value > 0 ? value : 0;
+}
+
+/** Turns a row's cells into a frame's channels. */
+export class ValueReader {
+  private readonly header: CsvHeader;
+  private readonly source: CsvSource;
+  private readonly flagAt: number;
+  /** The first row with a face settles which columns are filled; the rest must stay empty. */
+  private firstRow = 0;
+  private locations: ChannelColumn[] = [];
+  private angles: ChannelColumn[] = [];
+  private empty: ChannelColumn[] = [];
+
+  constructor(header: CsvHeader, source: CsvSource) {
+    this.header = header;
+    this.source = source;
+    this.flagAt = header.names.findIndex(name => /^(tracked|blendshapecount)$/.test(name));
+    this.settle(() => true);
+  }
+
+  /** Channels with no column, or an empty one. */
+  absentChannels(): number[] {
+    const filled = [...this.locations, ...this.angles].map(column => column.channel);
+    return [...CHANNEL_KEYS.keys()].filter(channel => !filled.includes(channel));
+  }
+
+  /** Writes the frame that begins at `start`, which must hold zeros. */
+  read(cells: string[], row: number, data: Float32Array, start: number): void {
+    if (!this.hasFace(cells, row)) {
+      return;
+    }
+    if (!this.firstRow) {
+      this.firstRow = row;
+      this.settle(({ at }) => !isMissing(cells[at]));
+    }
+    const { locations, angles, empty, source } = this;
+    for (let i = 0, count = locations.length; i < count; i++) {
+      const column = locations[i];
+      const cell = cells[column.at];
+      const value = +cell;
+      // Nearly every cell is plain, and a call for each would take as long as parsing the file.
+      data[start + column.channel] = (value > 0 ? value <= 1 : value === 0 && cell[0] === '0')
+        ? value
+        : clampedAt(cells, column, row);
+    }
+    for (let i = 0; i < angles.length; i++) {
+      const { channel } = angles[i];
+      data[start + channel] = numberAt(cells, angles[i], row) * source.angleScale(channel) || 0;
+    }
+    for (let i = 0; i < empty.length; i++) {
+      if (!isMissing(cells[empty[i].at])) {
+        throw rowError(this.firstRow, `${empty[i].title} has no value, though row ${row} has one.`);
+      }
+    }
+    data[start + TRACKED] = 1;
+  }
+
+  private settle(isFilled: (column: ChannelColumn) => boolean): void {
+    const { locations, angles } = this.header;
+    this.locations = locations.filter(isFilled);
+    this.angles = angles.filter(isFilled);
+    this.empty = [...locations, ...angles].filter(column => !isFilled(column));
+  }
+
+  private hasFace(cells: string[], row: number): boolean {
+    const { names, locations } = this.header;
+    if (this.flagAt >= 0 && NO.test(cells[this.flagAt])) {
+      return false;
+    }
+    if (cells.length !== names.length) {
+      const reason = `The row has ${cells.length} cells, but the header has ${names.length}.`;
+      if (cells.length < names.length) {
+        throw new IncompleteRow(row, reason);
+      }
+      if (!cells.slice(this.header.width).every(isMissing)) {
+        throw rowError(row, reason);
+      }
+    }
+    return locations.some(({ at }) => !isMissing(cells[at]));
+  }
+}

@@ -1,0 +1,72 @@
+import type { SideMapping } from '../../sides';
+import type { Take } from '../../take';
+
+export const MS_PER_UNIT = { s: 1000, ms: 1, us: 1e-3, ns: 1e-6 } as const;
+export type TimeUnit = keyof typeof MS_PER_UNIT;
+
+export interface ReadOptions {
+  /** For a time column whose name gives no unit. */
+  timeUnit?: TimeUnit;
+  /** For a file with no usable times. */
+  rateHz?: number;
+  /** For a Live Link Face file whose header has lost both its order and its case. */
+  liveLinkHeader?: 'newer' | 'older';
+  /** Exchanges left and right after the file is read in the usual way. */
+  swapSides?: boolean;
+}
+
+/** What our JSON says of the recording that it came from. */
+export interface TakeLabels {
+  subjectCode?: string;
+  taskLabel?: string | null;
+  startedAt?: number;
+  sidesChecked?: boolean;
+}
+
+export interface Reading {
+  take: Take;
+  /** The kind of file, in words. */
+  formatName: string;
+  /** What was exchanged to put the file on the subject's own sides. */
+  sides: SideMapping;
+  /** How the sides were read, in a sentence. */
+  sidesNote: string;
+  /** Whatever else was decided or left out, a sentence each. */
+  remarks: string[];
+  labels: TakeLabels;
+}
+
+/** Work that yields the fraction done whenever its caller may pause. */
+export type Steps<Result> = Generator<number, Result, void>;
+
+/** The option that would let a file be read. */
+export type Question = 'timeUnit' | 'rateHz' | 'liveLinkHeader';
+
+/** A fault of the file, as opposed to one of the app. */
+export class ReadError extends Error {
+  readonly reason: string;
+  /** "row 12", counted as a spreadsheet shows it, or "frame 12". */
+  readonly place?: string;
+  readonly question?: Question;
+
+  constructor(reason: string, { place, question }: { place?: string; question?: Question } = {}) {
+    super(reason);
+    this.reason = reason;
+    this.place = place;
+    this.question = question;
+  }
+
+  inFile(fileName: string): ReadError {
+    this.message = `${fileName}${this.place ? `, ${this.place}` : ''}: ${this.reason}`;
+    return this;
+  }
+}
+
+export function rowError(row: number, reason: string): ReadError {
+  return new ReadError(reason, { place: `row ${row}` });
+}
+
+/** A cell as an error message shows it. */
+export function quoted(cell: string): string {
+  return `“${cell.length > 30 ? `${cell.slice(0, 30)}…` : cell}”`;
+}
