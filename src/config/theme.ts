@@ -40,8 +40,22 @@ export const gradients = {
 export const sideDashes = { left: undefined, right: '5,4' } as const;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
-export const radius = { field: 12, card: 16, dialog: 20, sheet: 24, pill: 999 } as const;
-export const size = { touch: 44, chip: 36, button: 52, tabBar: 64, column: 640 } as const;
+export const radius = {
+  field: 12,
+  card: 16,
+  dialog: 20,
+  sheet: 24,
+  button: 26,
+  pill: 999,
+} as const;
+export const size = {
+  touch: 44,
+  chip: 36,
+  field: 48,
+  button: 52,
+  tabBar: 64,
+  column: 640,
+} as const;
 export const motionMs = 240;
 export const floatingShadow = '0 8px 24px rgba(0,0,0,0.45)';
 
@@ -54,6 +68,7 @@ export const fonts = {
 
 export const typeScale = {
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+  tag: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
   small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   label: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },

@@ -1,5 +1,6 @@
+import type { RestGeometry } from '../types/model/recording';
 import { CHANNEL, FRAME_SIZE } from './frame';
-import { PAIRS } from './locations';
+import { PAIRS, type BySide } from './locations';
 
 /** Which parts of a source's output are exchanged left for right. Each can be wrong by itself. */
 export interface SideMapping {
@@ -57,4 +58,22 @@ export function swapSides(data: Float32Array, { pairs, directions, angles }: Sid
       }
     }
   }
+}
+
+export function swapGeometry(
+  rest: RestGeometry | null,
+  { pairs }: SideMapping,
+): RestGeometry | null {
+  if (!rest || !pairs) {
+    return rest;
+  }
+  const swapped = ({ left, right }: BySide<number>): BySide<number> => ({
+    left: right,
+    right: left,
+  });
+  return {
+    lidGapMm: swapped(rest.lidGapMm),
+    browHeightMm: swapped(rest.browHeightMm),
+    mouthCornerDropMm: swapped(rest.mouthCornerDropMm),
+  };
 }

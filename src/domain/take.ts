@@ -64,6 +64,10 @@ export function indexAtTime(take: Take, tMs: number): number {
   return low;
 }
 
+export function rateOf(frameCount: number, durationMs: number): number {
+  return durationMs > 0 ? Math.round(((frameCount - 1) * 1000) / durationMs) : 0;
+}
+
 export function takeFacts(take: Take): TakeFacts {
   const { data, frameCount } = take;
   let trackedCount = 0;
@@ -71,6 +75,5 @@ export function takeFacts(take: Take): TakeFacts {
     trackedCount += data[at];
   }
   const durationMs = frameCount > 0 ? timeAt(take, frameCount - 1) : 0;
-  const sampleRateHz = durationMs > 0 ? Math.round(((frameCount - 1) * 1000) / durationMs) : 0;
-  return { frameCount, trackedCount, durationMs, sampleRateHz };
+  return { frameCount, trackedCount, durationMs, sampleRateHz: rateOf(frameCount, durationMs) };
 }

@@ -5,15 +5,18 @@ export interface Signal<Args extends unknown[]> {
   emit(...args: Args): void;
 }
 
+/** A listener added during an `emit` first hears the next one. */
 export function createSignal<Args extends unknown[] = []>(): Signal<Args> {
-  const listeners = new Set<(...args: Args) => void>();
+  let listeners: { hear: ((...args: Args) => void) | null }[] = [];
   return {
-    subscribe(listener) {
-      listeners.add(listener);
+    subscribe(hear) {
+      const listener: (typeof listeners)[number] = { hear };
+      listeners = [...listeners, listener];
       return () => {
-        listeners.delete(listener);
+        listener.hear = null;
+        listeners = listeners.filter(other => other !== listener);
       };
     },
-    emit: (...args) => listeners.forEach(listener => listener(...args)),
+    emit: (...args) => listeners.forEach(({ hear }) => hear?.(...args)),
   };
 }

@@ -7,6 +7,7 @@ const OF_SUBJECT = 'subjectId TEXT NOT NULL REFERENCES subjects (id) ON DELETE C
 export const MIGRATIONS: readonly (readonly string[])[] = [
   [
     `CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL)`,
+    `INSERT INTO settings VALUES ('preferences', json_object('installId', hex(randomblob(16))))`,
 
     `CREATE TABLE subjects (
       id TEXT PRIMARY KEY,
@@ -24,6 +25,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       startedAt INTEGER NOT NULL,
       finishedAt INTEGER,
       skipped TEXT NOT NULL,
+      confirmedSide TEXT,
       updatedAt INTEGER NOT NULL
     )`,
     `CREATE INDEX assessmentsBySubject ON assessments (subjectId, startedAt)`,

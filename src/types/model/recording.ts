@@ -35,7 +35,7 @@ export interface Recording extends TakeFacts {
   /** The installation that recorded it, whose side check therefore applies to it. */
   installId: string | null;
   tracker: TrackerProfile;
-  /** The side mapping that the stored frames and `restGeometry` were made with. */
+  /** The side mapping that the frames and `restGeometry` were stored with. */
   sidesMadeWith: SideMapping;
   /** The mapping that a side check found right, applied on reading; null is "sides unchecked". */
   sidesChecked: SideMapping | null;

@@ -1,0 +1,62 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
+import { AppState, StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { DatabaseContext } from './src/hooks/useDatabase';
+import { LiveFaceContext } from './src/hooks/useLiveFace';
+import { ServicesContext } from './src/hooks/useServices';
+import { RootStack } from './src/navigation/RootStack';
+import { LaunchFailed } from './src/screens/failure/LaunchFailed';
+import type { Services } from './src/services/services';
+import { launch, type Launched } from './src/store/launch';
+import { palette } from './src/config/theme';
+
+interface Props {
+  services: Services;
+}
+
+function Running({ db, store, liveFace }: Launched): ReactNode {
+  useEffect(() => {
+    const watch = AppState.addEventListener('change', state =>
+      liveFace.setForeground(state !== 'background'),
+    );
+    return () => watch.remove();
+  }, [liveFace]);
+  return (
+    <Provider store={store}>
+      <DatabaseContext value={db}>
+        <LiveFaceContext value={liveFace}>
+          <RootStack />
+        </LiveFaceContext>
+      </DatabaseContext>
+    </Provider>
+  );
+}
+
+function Launching({ services }: Props): ReactNode {
+  const [launched, setLaunched] = useState<Launched>();
+  const { showBoundary } = useErrorBoundary();
+  useEffect(() => {
+    launch(services).then(setLaunched, showBoundary);
+  }, [services, showBoundary]);
+  return launched && <Running {...launched} />;
+}
+
+export default function App({ services }: Props): ReactNode {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <StatusBar barStyle="light-content" />
+        <ServicesContext value={services}>
+          <ErrorBoundary FallbackComponent={LaunchFailed}>
+            <Launching services={services} />
+          </ErrorBoundary>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: palette.screen } });

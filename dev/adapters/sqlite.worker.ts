@@ -1,0 +1,38 @@
+import initSqlite from '@sqlite.org/sqlite-wasm';
+import { expose, transfer } from 'comlink';
+import type { SqlDriver, SqlValue, Statement } from '../../src/services/database/sqlDriver';
+import { wasmDriver } from '../../test/standins/wasmDriver';
+
+const FILE = '/mimetry.sqlite';
+
+async function openFile(): Promise<{ driver: SqlDriver; wipe(): Promise<unknown> }> {
+  // Its complaint about the other OPFS driver, which needs special headers, does not concern us.
+  Object.assign(globalThis, { sqlite3ApiConfig: { warn() {} } });
+  const pool = await (await initSqlite()).installOpfsSAHPoolVfs({});
+  const connection = new pool.OpfsSAHPoolDb(FILE);
+  return {
+    driver: wasmDriver(connection),
+    wipe() {
+      connection.close();
+      return pool.wipeFiles();
+    },
+  };
+}
+
+const opening = openFile();
+
+const storage = {
+  async query(sql: string, params?: SqlValue[]) {
+    const rows = await (await opening).driver.query(sql, params);
+    return transfer(
+      rows,
+      rows.flatMap(Object.values).filter(value => value instanceof ArrayBuffer),
+    );
+  },
+  batch: async (statements: Statement[]) => (await opening).driver.batch(statements),
+  wipe: async () => (await opening).wipe(),
+};
+
+export type BrowserStorage = typeof storage;
+
+expose(storage);

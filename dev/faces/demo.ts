@@ -1,0 +1,24 @@
+import { hold, type FaceScript } from '../../test/standins/faceScript';
+import { scriptedTracker } from '../../test/standins/scriptedTracker';
+import type { Face, FaceContext } from '../face';
+
+const script: FaceScript = tMs => {
+  const smile = hold(tMs % 6000, 600, 2200, 450);
+  const brow = hold(tMs % 6000, 3600, 4800, 400);
+  const blink = hold(tMs % 3700, 3000, 3130, 110);
+  return {
+    mouthSmileLeft: 0.04 + 0.72 * smile,
+    mouthSmileRight: 0.03 + 0.3 * smile,
+    cheekSquintLeft: 0.35 * smile,
+    cheekSquintRight: 0.14 * smile,
+    browOuterUpLeft: 0.7 * brow,
+    browOuterUpRight: 0.25 * brow,
+    eyeBlinkLeft: 0.95 * blink,
+    eyeBlinkRight: 0.7 * blink,
+    headYaw: 3 * Math.sin(tMs / 1700),
+    headPitch: 1.5 * Math.sin(tMs / 2300),
+  };
+};
+
+/** A weak right side, with blinks and small head movements. */
+export default ({ speed }: FaceContext): Face => ({ tracker: scriptedTracker(script, { speed }) });

@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="dark" />
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./frame.css" />
+    <title>Mimetry</title>
+  </head>
+  <body>
+    <main id="app"></main>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>

@@ -1,0 +1,49 @@
+import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
+import App from '../App';
+import { version } from '../package.json';
+import type { Services } from '../src/services/services';
+import { messageOf } from '../src/utils/errors';
+import { BlankStageHost } from './adapters/BlankStageHost';
+import { BrowserDateInput } from './adapters/BrowserDateInput';
+import { browserFiles } from './adapters/browserFiles';
+import { browserSpeech } from './adapters/browserSpeech';
+import { CssGradient } from './adapters/CssGradient';
+import { IframeStageHost } from './adapters/IframeStageHost';
+import { setKeepAwake } from './adapters/keepAwake';
+import { openStorage } from './adapters/storage';
+import { loadFace, query, type Face } from './face';
+import { Panel } from './Panel';
+
+function browserServices(face: Required<Face>): Services {
+  return {
+    ...face,
+    StageHost: query.get('stage') === 'none' ? BlankStageHost : IframeStageHost,
+    Gradient: CssGradient,
+    DateInput: BrowserDateInput,
+    openSql: openStorage,
+    files: browserFiles,
+    speech: browserSpeech,
+    haptic() {},
+    setKeepAwake,
+    device: { model: 'Browser', appVersion: version },
+  };
+}
+
+// As on a phone, tabs that are not in front leave the screen altogether.
+enableScreens();
+
+const app = createRoot(document.getElementById('app')!);
+const aside = Object.assign(document.createElement('aside'), { id: 'panel' });
+const panel = createRoot(document.documentElement.appendChild(aside));
+
+loadFace().then(
+  face => {
+    app.render(<App services={browserServices(face)} />);
+    panel.render(<Panel tracker={face.tracker} />);
+  },
+  cause => {
+    app.render(<p>{messageOf(cause)}</p>);
+    panel.render(<Panel />);
+  },
+);

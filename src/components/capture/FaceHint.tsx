@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { CHANNEL, TRACKED, type Frame } from '../../domain/frame';
+import { useFeedValue } from '../../hooks/useFeedValue';
+import { useLiveFace } from '../../hooks/useLiveFace';
+import { Badge } from '../ui/Badge';
+
+const TURNED_AWAY_DEGREES = 20;
+
+function hintFor(frame: Frame): string | null {
+  if (!frame[TRACKED]) {
+    return 'No face found';
+  }
+  const turn = Math.max(Math.abs(frame[CHANNEL.headYaw]), Math.abs(frame[CHANNEL.headPitch]));
+  return turn > TURNED_AWAY_DEGREES ? 'Turn to face the camera' : null;
+}
+
+export function FaceHint(): ReactNode {
+  const { feed, status } = useLiveFace();
+  const hint = useFeedValue(feed, hintFor);
+  return (
+    hint &&
+    status === 'running' && (
+      <Badge
+        glass
+        role="status"
+        aria-live="polite"
+        icon="face-recognition"
+        colour="warning"
+        label={hint}
+      />
+    )
+  );
+}

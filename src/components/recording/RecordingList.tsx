@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { isSameDay } from 'date-fns/isSameDay';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../config/theme';
+import type { RecordingFilter } from '../../services/database/recordings';
+import { useAppDispatch } from '../../store/hooks';
+import { useRecordingsQuery } from '../../store/queries/recordings';
+import { subjectActivated } from '../../store/slices/activeSubject';
+import type { RecordingWithSubject } from '../../types/model/recording';
+import { formatDay } from '../../utils/format';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { List } from '../ui/List';
+import { Loaded } from '../ui/Loaded';
+import { Text } from '../ui/Text';
+import { RecordingRow } from './RecordingRow';
+import { RecordingSheet } from './RecordingSheet';
+
+interface Props {
+  filter: RecordingFilter;
+  /** While there is a selection, a tap selects instead of opening. */
+  selection?: ReadonlySet<string>;
+  onToggle?(id: string): void;
+  empty?: ReactElement;
+}
+
+const PAGE = 40;
+
+function NoRecordings({ subjectId }: RecordingFilter): ReactNode {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  function goLive(): void {
+    if (subjectId) {
+      dispatch(subjectActivated(subjectId));
+    }
+    navigation.navigate('Tabs', { screen: 'Live' }, { pop: true });
+  }
+  return (
+    <EmptyState icon="waveform" title="No recordings – record one from the live screen">
+      <Button label="Go to the live screen" onPress={goLive} />
+    </EmptyState>
+  );
+}
+
+/** Recordings under their days, newest first. It scrolls by itself. */
+export function RecordingList({ filter, selection, onToggle, empty }: Props): ReactNode {
+  const [limit, setLimit] = useState(PAGE);
+  const [edited, setEdited] = useState<RecordingWithSubject>();
+  const query = useRecordingsQuery({ ...filter, limit });
+  return (
+    <>
+      <Loaded query={query}>
+        {recordings => (
+          <List
+            data={recordings}
+            initialNumToRender={8}
+            onEndReached={() => recordings.length === limit && setLimit(2 * limit)}
+            ListEmptyComponent={empty ?? <NoRecordings subjectId={filter.subjectId} />}
+            renderItem={({ item, index }) => (
+              <>
+                {!isSameDay(item.startedAt, recordings[index - 1]?.startedAt) && (
+                  <Text
+                    variant="label"
+                    colour="secondary"
+                    level={2}
+                    style={[styles.day, index > 0 && styles.laterDay]}
+                  >
+                    {formatDay(item.startedAt)}
+                  </Text>
+                )}
+                <RecordingRow
+                  recording={item}
+                  selected={selection?.has(item.id)}
+                  onToggle={onToggle}
+                  onEdit={setEdited}
+                />
+              </>
+            )}
+          />
+        )}
+      </Loaded>
+      {edited && <RecordingSheet recording={edited} onClose={() => setEdited(undefined)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { marginBottom: space.sm },
+  laterDay: { marginTop: space.sm },
+});

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { size } from '../../config/theme';
+import { IconButton } from './IconButton';
+import { layout } from './layout';
+import { Text } from './Text';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A root screen has no button, and a large title at the left. */
+  leading?: 'back' | 'close' | 'root';
+  actions?: ReactNode;
+  /** It stands on a picture. */
+  glass?: boolean;
+}
+
+export function Header({
+  title,
+  subtitle,
+  leading = 'back',
+  actions,
+  glass,
+}: HeaderProps): ReactNode {
+  const navigation = useNavigation();
+  const root = leading === 'root';
+  return (
+    <View style={[layout.row, styles.header]}>
+      {!root && (
+        <IconButton
+          glass={glass}
+          icon={leading === 'back' ? 'chevron-left' : 'close'}
+          label={leading === 'back' ? 'Back' : 'Close'}
+          onPress={() => navigation.isFocused() && navigation.goBack()}
+        />
+      )}
+      <View style={layout.fill}>
+        <Text
+          variant={root ? 'title' : 'header'}
+          level={1}
+          centred={!root}
+          numberOfLines={2}
+          maxFontSizeMultiplier={root ? 1.1 : 1.4}
+        >
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" colour={glass ? 'text' : 'secondary'} centred numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={[layout.row, styles.actions]}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 60 },
+  actions: { minWidth: size.touch, maxWidth: '58%', justifyContent: 'flex-end' },
+});

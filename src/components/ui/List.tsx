@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { space } from '../../config/theme';
+import { useBottomSpace } from '../../hooks/useBottomSpace';
+import { layout } from './layout';
+
+const Gap = (): ReactNode => <View style={styles.gap} />;
+
+/** A long list, for a `Screen` or `Sheet` with `scroll={false}`. */
+export function List<Item>(props: FlatListProps<Item>): ReactNode {
+  const paddingBottom = useBottomSpace();
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      windowSize={5}
+      ItemSeparatorComponent={Gap}
+      contentContainerStyle={[layout.column, styles.content, { paddingBottom }]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: space.md },
+  gap: { height: space.sm },
+});

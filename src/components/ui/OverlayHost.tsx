@@ -1,0 +1,89 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DRIVER } from '../../config/motion';
+import { palette, space } from '../../config/theme';
+import { useCell } from '../../hooks/useCell';
+import { useMotionMs } from '../../hooks/useMotionMs';
+import { layout } from './layout';
+import { openOverlays, type OverlayProps } from './Overlay';
+import { QuestionDialog } from './QuestionDialog';
+import { ToastHost } from './ToastHost';
+import { WorkPill } from './WorkPill';
+
+function Layer({
+  place,
+  onClose,
+  covered,
+  children,
+}: OverlayProps & { covered: boolean }): ReactNode {
+  const paddingTop = useSafeAreaInsets().top + space.xl;
+  const duration = useMotionMs();
+  const [translateY] = useState(() => new Animated.Value(place === 'bottom' ? 320 : space.lg));
+  useEffect(
+    () => Animated.timing(translateY, { toValue: 0, duration, ...DRIVER }).start(),
+    [translateY, duration],
+  );
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, covered && styles.covered]}>
+      <View
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
+      />
+      <Animated.View
+        style={[styles[place], { paddingTop, transform: [{ translateY }] }]}
+        pointerEvents="box-none"
+      >
+        {children}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function Layers(): ReactNode {
+  const overlays = [...useCell(openOverlays)];
+  const top = overlays.at(-1)?.[1];
+  const floating = (
+    <>
+      <WorkPill />
+      <ToastHost />
+    </>
+  );
+  return top ? (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={top.label}
+      onRequestClose={() => top.onClose()}
+    >
+      <GestureHandlerRootView style={layout.fill}>
+        {overlays.map(([id, overlay]) => (
+          <Layer key={id} {...overlay} covered={overlay !== top} />
+        ))}
+        {floating}
+      </GestureHandlerRootView>
+    </Modal>
+  ) : (
+    floating
+  );
+}
+
+/** Draws whatever floats over the screens: sheets, dialogs, the progress pill and toasts. */
+export function OverlayHost(): ReactNode {
+  return (
+    <>
+      <QuestionDialog />
+      <Layers />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, overflow: 'hidden', backgroundColor: palette.scrim },
+  covered: { display: 'none' },
+  bottom: { flex: 1, justifyContent: 'flex-end' },
+  centre: { flex: 1, justifyContent: 'center', padding: space.gutter },
+});

@@ -1,0 +1,87 @@
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { gradients, palette, space } from '../../config/theme';
+import { useBottomSpace } from '../../hooks/useBottomSpace';
+import { useServices } from '../../hooks/useServices';
+import { layout } from './layout';
+
+/** How much of a picture the controls cover. */
+export interface PictureInsets {
+  top: number;
+  bottom: number;
+}
+
+interface Props {
+  picture(insets: PictureInsets): ReactNode;
+  /** A `Header` with `glass`, and whatever stands under it. */
+  top: ReactNode;
+  /** Floats on the clear part of the picture, and never moves it. */
+  middle?: ReactNode;
+  /** The controls, on a dark fade. */
+  children: ReactNode;
+}
+
+const FADE_HEIGHT = 72;
+
+export function PictureScreen({ picture, top, middle, children }: Props): ReactNode {
+  const { Gradient } = useServices();
+  const paddingTop = useSafeAreaInsets().top;
+  const paddingBottom = useBottomSpace();
+  const [topHeight, setTopHeight] = useState(0);
+  const [bottomHeight, setBottomHeight] = useState(0);
+  return (
+    <View style={styles.screen}>
+      <View style={StyleSheet.absoluteFill}>
+        {picture({ top: topHeight, bottom: bottomHeight })}
+      </View>
+      <KeyboardAvoidingView behavior="padding" style={[layout.fill, layout.seeThrough]}>
+        <View
+          style={[layout.seeThrough, { paddingTop }]}
+          onLayout={event => setTopHeight(event.nativeEvent.layout.height)}
+        >
+          <Gradient
+            colours={gradients.fadeOut}
+            direction="down"
+            style={[styles.fade, styles.topFade]}
+          />
+          <View style={[layout.column, layout.seeThrough]}>{top}</View>
+        </View>
+        <View style={[layout.column, layout.seeThrough, styles.middle]}>{middle}</View>
+        <View
+          style={[layout.shrink, { paddingBottom }]}
+          onLayout={event => setBottomHeight(event.nativeEvent.layout.height)}
+        >
+          <Gradient
+            colours={gradients.fadeIn}
+            stops={[0, FADE_HEIGHT / (FADE_HEIGHT + bottomHeight), 1]}
+            direction="down"
+            style={[styles.fade, styles.bottomFade]}
+          />
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[layout.column, layout.stack]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: palette.screen },
+  middle: {
+    flex: 1,
+    zIndex: 1,
+    minHeight: 56,
+    gap: space.sm,
+    paddingVertical: space.sm,
+    justifyContent: 'flex-end',
+  },
+  fade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  topFade: { top: 0, bottom: -space.xxl },
+  bottomFade: { top: -FADE_HEIGHT, bottom: 0 },
+});

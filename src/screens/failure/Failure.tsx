@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { layout } from '../../components/ui/layout';
+import { Text } from '../../components/ui/Text';
+import { space } from '../../config/theme';
+import { messageOf } from '../../utils/errors';
+
+interface Props {
+  title: string;
+  message: string;
+  cause: unknown;
+  children: ReactNode;
+}
+
+export function Failure({ title, message, cause, children }: Props): ReactNode {
+  return (
+    <SafeAreaView style={layout.fill}>
+      <ScrollView contentContainerStyle={[layout.column, styles.content]}>
+        <Text variant="title" level={1}>
+          Mimetry
+        </Text>
+        <EmptyState icon="alert-circle-outline" title={title} message={message}>
+          {children}
+        </EmptyState>
+        <Text selectable variant="small" colour="secondary" centred>
+          {messageOf(cause)}
+        </Text>
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingVertical: space.lg } });

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { RecordingList } from '../../components/recording/RecordingList';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
+import { useDatabase } from '../../hooks/useDatabase';
+import { listRecordingIds, type RecordingFilter } from '../../services/database/recordings';
+import { useRecordingsQuery } from '../../store/queries/recordings';
+import { Filters } from './Filters';
+import { SelectionActions } from './SelectionActions';
+
+export function RecordingsScreen(): ReactNode {
+  const navigation = useNavigation();
+  const db = useDatabase();
+  const some = Boolean(useRecordingsQuery({ limit: 1 }).data?.length);
+  const [filter, setFilter] = useState<RecordingFilter>({});
+  const [selection, setSelection] = useState<ReadonlySet<string>>();
+  const toggle = useCallback((id: string) => {
+    setSelection(before => {
+      const after = new Set(before);
+      return after.delete(id) ? after : after.add(id);
+    });
+  }, []);
+  const endSelection = (): void => setSelection(undefined);
+
+  const selecting = selection && {
+    title: `${selection.size} selected`,
+    actions: (
+      <>
+        <IconButton
+          icon="select-all"
+          label="Select all"
+          onPress={async () => setSelection(new Set(await listRecordingIds(db, filter)))}
+        />
+        <IconButton icon="close" label="Done" onPress={endSelection} />
+      </>
+    ),
+    pinned: <SelectionActions ids={[...selection]} onDone={endSelection} />,
+  };
+  const browsing = {
+    title: 'Recordings',
+    actions: (
+      <>
+        <IconButton
+          icon="tray-arrow-down"
+          label="Import"
+          onPress={() => navigation.navigate('Import')}
+        />
+      </>
+    ),
+    pinned: some && (
+      <Filters filter={filter} onChange={setFilter} onSelect={() => setSelection(new Set())} />
+    ),
+  };
+  const noMatch = (
+    <EmptyState icon="filter-outline" title="No recording matches">
+      <Button label="Clear the filters" onPress={() => setFilter({})} />
+    </EmptyState>
+  );
+
+  return (
+    <Screen leading="root" scroll={false} {...(selecting ?? browsing)}>
+      <RecordingList
+        key={JSON.stringify(filter)}
+        filter={filter}
+        selection={selection}
+        onToggle={toggle}
+        empty={some ? noMatch : undefined}
+      />
+    </Screen>
+  );
+}

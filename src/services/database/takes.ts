@@ -1,0 +1,83 @@
+import { UNSWAPPED, swapSides } from '../../domain/sides';
+import { takeFacts, takeOf, type Take, type TakeFacts } from '../../domain/take';
+import type { Recording, RecordingWithSubject } from '../../types/model/recording';
+import { newId } from '../../utils/ids';
+import { chunkStatements, fromChunks, readChunks, toChunks } from './chunks';
+import type { Database } from './database';
+import { getRecording, recordings, sideCorrection } from './recordings';
+
+export type RecordingDetails = Pick<Recording, 'subjectId'> &
+  Partial<Omit<Recording, keyof TakeFacts | 'tracker'>>;
+
+export function newRecording(take: Take, details: RecordingDetails): Recording {
+  return {
+    id: newId(),
+    taskLabel: null,
+    notes: null,
+    startedAt: Date.now(),
+    updatedAt: Date.now(),
+    status: 'complete',
+    viewMode: null,
+    deviceModel: null,
+    installId: null,
+    sidesMadeWith: UNSWAPPED,
+    sidesChecked: null,
+    restGeometry: null,
+    assessmentId: null,
+    step: null,
+    cues: [],
+    ...details,
+    ...takeFacts(take),
+    tracker: take.tracker,
+  };
+}
+
+/** Stores a finished take, all or nothing. */
+export async function saveTake(
+  db: Database,
+  take: Take,
+  details: RecordingDetails,
+): Promise<Recording> {
+  const recording = newRecording(take, details);
+  await db.write([
+    recordings.save(recording),
+    ...chunkStatements(recording.id, toChunks(take.data)),
+  ]);
+  return recording;
+}
+
+/** The frames on their checked sides. There are fewer than the recording counts if any is damaged. */
+export async function loadTake(db: Database, recording: Recording): Promise<Take> {
+  const data = fromChunks(await readChunks(db, recording.id));
+  swapSides(data, sideCorrection(recording));
+  return takeOf(data, recording.tracker);
+}
+
+/** Frames never change once saved, so this tells when a loaded take is out of date. */
+export function takeKey(recording: Recording): string {
+  return JSON.stringify([recording.id, recording.frameCount, sideCorrection(recording)]);
+}
+
+/** Record, Replay and Analysis follow one another, and share one copy of the take. */
+const latest = new WeakMap<Database, { key: string; take: Take }>();
+
+export function holdTake(db: Database, recording: Recording, take: Take): void {
+  latest.set(db, { key: takeKey(recording), take });
+}
+
+export interface OpenedTake {
+  recording: RecordingWithSubject;
+  /** Shared: never change it. */
+  take: Take;
+}
+
+export async function openTake(db: Database, id: string): Promise<OpenedTake | null> {
+  const recording = await getRecording(db, id);
+  if (!recording) {
+    return null;
+  }
+  const held = latest.get(db);
+  const take = held?.key === takeKey(recording) ? held.take : await loadTake(db, recording);
+  holdTake(db, recording, take);
+  return { recording, take };
+}

@@ -1,0 +1,65 @@
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { readSettings, settingStatement } from '../services/database/settings';
+import { messageOf } from '../utils/errors';
+import { toast } from '../utils/toast';
+import { dataApi, type StoreExtra } from './dataApi';
+import { activeSubjectSlice } from './slices/activeSubject';
+import { maskSlice } from './slices/mask';
+import { preferencesSlice } from './slices/preferences';
+import { viewSlice } from './slices/view';
+
+/** Each is kept as one row of the settings table. */
+const SLICES = [activeSubjectSlice, maskSlice, preferencesSlice, viewSlice] as const;
+
+const reducer = combineSlices(dataApi, ...SLICES);
+
+export type RootState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<RootState, StoreExtra, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type AppThunk<Result = void> = ThunkAction<
+  Promise<Result>,
+  RootState,
+  StoreExtra,
+  UnknownAction
+>;
+
+function keepSettings(store: AppStore, { db }: StoreExtra): void {
+  let seen = store.getState();
+  store.subscribe(() => {
+    const state = store.getState();
+    if (SLICES.some(({ name }) => state[name] !== seen[name])) {
+      seen = state;
+      // All of them, so that one write makes up for any that failed.
+      db.writeQuietly(SLICES.map(({ name }) => settingStatement(name, state[name]))).catch(cause =>
+        toast.warning(`Settings not saved. ${messageOf(cause)}`),
+      );
+    }
+  });
+}
+
+export async function openStore(extra: StoreExtra): Promise<AppStore> {
+  const saved = await readSettings(extra.db);
+  const store = configureStore({
+    reducer,
+    preloadedState: Object.fromEntries(
+      SLICES.map(slice => [slice.name, { ...slice.getInitialState(), ...saved[slice.name] }]),
+    ),
+    middleware: defaults =>
+      // Both checks walk every cached row on every action, which stalls a full clinic in development.
+      defaults({
+        thunk: { extraArgument: extra },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(dataApi.middleware),
+  });
+  extra.db.onChange(() => store.dispatch(dataApi.util.invalidateTags(['database'])));
+  keepSettings(store, extra);
+  return store;
+}
