@@ -2,6 +2,7 @@ import { CALLS, PROTOCOL, releaseCall } from '../../src/domain/assessment/protoc
 import { EXPRESSIONS, type Expression } from '../../src/domain/expressions';
 import type { ChannelKey } from '../../src/domain/frame';
 import { SIDES, SIDE_NAMES, type PairKey, type Side } from '../../src/domain/locations';
+import { slowCall } from '../../src/domain/practice/wording';
 import type { TrackerProfile } from '../../src/domain/take';
 import { hold, scriptedTake, seededRandom, type FaceScript, type Pose } from './faceScript';
 
@@ -53,7 +54,10 @@ const LIVELY: PairKey[] = [
 ];
 const RESTING: Pairs = Object.fromEntries(LIVELY.map(pair => [pair, 0.04]));
 const QUICKEST_MS = 200;
+const PATIENCE_MS = 12_000;
 const RAMP_MS = 350;
+const GENTLE_RAMP_MS = 900;
+const GENTLE_SIZE = 0.6;
 
 export function strengthOf({ strength = 1 }: SideTraits = {}, expression: Expression) {
   return typeof strength === 'number' ? strength : (strength[expression] ?? 1);
@@ -64,7 +68,7 @@ export function scriptedPerson(traits: Traits = {}) {
   const { seed = 1, noise = 0.006, blinks = true, lateMs = 600, dropouts = false } = traits;
   const random = seededRandom(seed);
   const reaction = () => QUICKEST_MS + random() * Math.max(0, lateMs - QUICKEST_MS);
-  let movements: { expression: Expression; startMs: number; endMs: number }[] = [];
+  let movements: { expression: Expression; startMs: number; endMs: number; gently: boolean }[] = [];
 
   /** The time since something that happens once, at a random moment, in every period. */
   function since(tMs: number, periodMs: number) {
@@ -88,8 +92,9 @@ export function scriptedPerson(traits: Traits = {}) {
     for (const side of SIDES) {
       const { lagMs = 0, synkinesis = 0, rest } = traits[side] ?? {};
       addPairs(side, { ...RESTING, ...rest }, 1);
-      for (const { expression, startMs, endMs } of movements) {
-        const effort = hold(tMs - lagMs, startMs, endMs, RAMP_MS);
+      for (const { expression, startMs, endMs, gently } of movements) {
+        const size = gently && expression !== 'eyeClosure' ? GENTLE_SIZE : 1;
+        const effort = size * hold(tMs - lagMs, startMs, endMs, gently ? GENTLE_RAMP_MS : RAMP_MS);
         if (effort <= 0) {
           continue;
         }
@@ -123,17 +128,17 @@ export function scriptedPerson(traits: Traits = {}) {
     movements.forEach(each => (each.endMs = Math.min(each.endMs, endMs)));
   }
 
-  function move(expression: Expression, tMs: number) {
+  function move(expression: Expression, tMs: number, gently = false) {
     relax(tMs);
-    movements.push({ expression, startMs: tMs + reaction(), endMs: Infinity });
+    movements.push({ expression, startMs: tMs + reaction(), endMs: tMs + PATIENCE_MS, gently });
   }
 
   /** Follows the app's spoken cues. */
   function hear(words: string, tMs: number) {
     movements = movements.filter(({ endMs }) => endMs > tMs - 2000);
-    const expression = EXPRESSIONS.find(each => CALLS[each] === words);
+    const expression = EXPRESSIONS.find(each => [CALLS[each], slowCall(each)].includes(words));
     if (expression) {
-      move(expression, tMs);
+      move(expression, tMs, words === slowCall(expression));
     } else if (words.startsWith('Watch') || EXPRESSIONS.some(e => words.includes(releaseCall(e)))) {
       relax(tMs);
     }

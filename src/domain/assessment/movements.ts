@@ -41,6 +41,6 @@ export function movingChannels(
   return pairs.length > 0 ? bySide(side => pairs.map(pair => PAIR[pair][side])) : null;
 }
 
-export function isCoupled(expression: PairedExpression, tracker: TrackerProfile): boolean {
-  return MOVES[expression].some(pair => tracker.coupled.includes(pair));
+export function isCoupled(expression: Expression, tracker: TrackerProfile): boolean {
+  return expression !== 'pucker' && MOVES[expression].some(pair => tracker.coupled.includes(pair));
 }

@@ -1,21 +1,12 @@
 import type { RestGeometry } from '../../types/model/recording';
 import type { Expression } from '../expressions';
 import type { BySide, PairKey, Side } from '../locations';
+import type { Reason } from '../measures/figure';
 
 /** Why a figure is missing. */
-export type Withheld =
-  | 'notMeasured'
-  | 'tooLittleMovement'
-  | 'notApplicable'
-  | 'coupled'
-  | 'notRecorded'
-  | 'faceLost'
-  | 'sideInDoubt';
+export type Withheld = Reason | 'notRecorded' | 'unclearStart' | 'noAffectedSide' | 'sideInDoubt';
 
 export type Figure = number | Withheld;
-
-export const numberOf = (figure: Figure): number | null =>
-  typeof figure === 'number' ? figure : null;
 
 export interface Watched {
   pair: PairKey;
@@ -25,6 +16,8 @@ export interface Watched {
 /** One expression by left and right, whichever is affected. Each is the repetitions' median. */
 export interface ExpressionMeasures {
   expression: Expression;
+  /** Why nothing at all could be measured. Every figure then gives the same reason. */
+  withheld: Withheld | null;
   /** How many repetitions were tracked well enough to measure. */
   repetitions: number;
   /** The moment of the largest movement, in the recording's time. */

@@ -1,0 +1,23 @@
+import { CALLS } from '../assessment/protocol';
+import type { Expression } from '../expressions';
+import type { Hint, Verdict } from './coach';
+
+export const slowCall = (expression: Expression): string => `${CALLS[expression]}, slowly`;
+
+export function hintText(hint: Hint, expression: Expression): string {
+  if (hint === 'forced') {
+    return 'A little less is plenty';
+  }
+  const upperFace = expression === 'forehead' || expression === 'eyeClosure';
+  return upperFace ? 'Let your mouth stay soft' : 'Let your eye stay soft';
+}
+
+/** Only slowness, smallness and evenness earn praise. */
+export const VERDICT_TEXT: Record<Verdict, string> = {
+  even: 'Lovely and even',
+  gentle: 'Nice and gentle',
+  quick: 'A little slower next time',
+  forced: 'A little smaller next time',
+  synkinesis: 'A smaller movement may help',
+  unseen: 'That one was not seen. No matter',
+};
