@@ -1,8 +1,12 @@
 import { hold, type FaceScript } from '../../test/standins/faceScript';
 import { scriptedTracker } from '../../test/standins/scriptedTracker';
 import type { Face, FaceContext } from '../face';
+import { following } from '../following';
 
-const script: FaceScript = tMs => {
+const strength = { forehead: 0.36, eyeClosure: 0.74, smile: 0.42, snarl: 0.55, pucker: 0.6 };
+const right = { strength, lagMs: 70 };
+
+const idle: FaceScript = tMs => {
   const smile = hold(tMs % 6000, 600, 2200, 450);
   const brow = hold(tMs % 6000, 3600, 4800, 400);
   const blink = hold(tMs % 3700, 3000, 3130, 110);
@@ -15,10 +19,10 @@ const script: FaceScript = tMs => {
     browOuterUpRight: 0.25 * brow,
     eyeBlinkLeft: 0.95 * blink,
     eyeBlinkRight: 0.7 * blink,
-    headYaw: 3 * Math.sin(tMs / 1700),
-    headPitch: 1.5 * Math.sin(tMs / 2300),
   };
 };
 
-/** A weak right side, with blinks and small head movements. */
-export default ({ speed }: FaceContext): Face => ({ tracker: scriptedTracker(script, { speed }) });
+/** A weak right side, with blinks and small head movements. It follows spoken cues. */
+export default ({ speed, heard }: FaceContext): Face => ({
+  tracker: scriptedTracker(following(heard, { right }, idle), { speed }),
+});

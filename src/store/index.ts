@@ -12,11 +12,12 @@ import { toast } from '../utils/toast';
 import { dataApi, type StoreExtra } from './dataApi';
 import { activeSubjectSlice } from './slices/activeSubject';
 import { maskSlice } from './slices/mask';
+import { practiceSlice } from './slices/practice';
 import { preferencesSlice } from './slices/preferences';
 import { viewSlice } from './slices/view';
 
 /** Each is kept as one row of the settings table. */
-const SLICES = [activeSubjectSlice, maskSlice, preferencesSlice, viewSlice] as const;
+const SLICES = [activeSubjectSlice, maskSlice, practiceSlice, preferencesSlice, viewSlice] as const;
 
 const reducer = combineSlices(dataApi, ...SLICES);
 

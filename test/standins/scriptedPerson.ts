@@ -1,4 +1,10 @@
-import { CALLS, PROTOCOL, releaseCall } from '../../src/domain/assessment/protocol';
+import {
+  CALLS,
+  INSTRUCTIONS,
+  PROTOCOL,
+  STEPS,
+  releaseCall,
+} from '../../src/domain/assessment/protocol';
 import { EXPRESSIONS, type Expression } from '../../src/domain/expressions';
 import type { ChannelKey } from '../../src/domain/frame';
 import { SIDES, SIDE_NAMES, type PairKey, type Side } from '../../src/domain/locations';
@@ -59,7 +65,7 @@ const RAMP_MS = 350;
 const GENTLE_RAMP_MS = 900;
 const GENTLE_SIZE = 0.6;
 
-export function strengthOf({ strength = 1 }: SideTraits = {}, expression: Expression) {
+function strengthOf({ strength = 1 }: SideTraits = {}, expression: Expression) {
   return typeof strength === 'number' ? strength : (strength[expression] ?? 1);
 }
 
@@ -133,15 +139,19 @@ export function scriptedPerson(traits: Traits = {}) {
     movements.push({ expression, startMs: tMs + reaction(), endMs: tMs + PATIENCE_MS, gently });
   }
 
-  /** Follows the app's spoken cues. */
+  /** Follows the app's spoken cues, and tells whether the words were one. */
   function hear(words: string, tMs: number) {
     movements = movements.filter(({ endMs }) => endMs > tMs - 2000);
     const expression = EXPRESSIONS.find(each => [CALLS[each], slowCall(each)].includes(words));
+    const released = STEPS.some(
+      step => words === INSTRUCTIONS[step] || words.startsWith(releaseCall(step)),
+    );
     if (expression) {
       move(expression, tMs, words === slowCall(expression));
-    } else if (words.startsWith('Watch') || EXPRESSIONS.some(e => words.includes(releaseCall(e)))) {
+    } else if (released) {
       relax(tMs);
     }
+    return released || expression !== undefined;
   }
 
   return { script, move, relax, hear };

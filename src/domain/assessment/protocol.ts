@@ -1,7 +1,7 @@
 import { EXPRESSIONS, EXPRESSION_NAMES, type AssessmentStep, type Cue } from '../expressions';
 
 export const STEPS: readonly AssessmentStep[] = ['rest', ...EXPRESSIONS];
-export const STEP_NAMES: Record<AssessmentStep, string> = { rest: 'At rest', ...EXPRESSION_NAMES };
+export const STEP_NAMES: Record<AssessmentStep, string> = { rest: 'Rest', ...EXPRESSION_NAMES };
 
 /** Said and shown while the avatar demonstrates. */
 export const INSTRUCTIONS: Record<AssessmentStep, string> = {

@@ -1,6 +1,9 @@
+import type { Exercise, PractisedMovement } from '../../types/model/practice';
+import { countOf } from '../../utils/format';
 import { CALLS } from '../assessment/protocol';
 import type { Expression } from '../expressions';
 import type { Hint, Verdict } from './coach';
+import { minutesOf } from './routine';
 
 export const slowCall = (expression: Expression): string => `${CALLS[expression]}, slowly`;
 
@@ -21,3 +24,14 @@ export const VERDICT_TEXT: Record<Verdict, string> = {
   synkinesis: 'A smaller movement may help',
   unseen: 'That one was not seen. No matter',
 };
+
+export function describeRoutine(exercises: readonly Exercise[]): string {
+  return `${countOf(exercises.length, 'movement')}, about ${countOf(minutesOf(exercises), 'minute')}`;
+}
+
+export function describePractised({ repetitions, gentle }: PractisedMovement): string {
+  const times = countOf(repetitions, 'time');
+  return gentle === 0
+    ? times
+    : `${times}, ${gentle === repetitions ? 'gently' : `${gentle} gently`}`;
+}
