@@ -9,6 +9,8 @@ import { portrait } from './output/portrait';
 import { brows } from './parts/brows';
 import { cap } from './parts/cap';
 import { eyes, irises, lidShadows } from './parts/eyes';
+import { creases } from './parts/creases';
+import { hair } from './parts/hair';
 import { lashes } from './parts/lashes';
 import { teeth, tongue } from './parts/mouth';
 import { skin } from './parts/skin';
@@ -35,8 +37,10 @@ async function saveAvatar({ id, skinColour, eyeColour }: (typeof AVATARS)[number
     tongue(face),
     cap(face),
     lidShadows(face),
+    await creases(face, skinColour),
     await brows(face),
     await lashes(face),
+    await hair(face),
   ];
   save(`avatars/${id}.glb`, await toGlb(face, parts, poses));
   save(`thumbnails/${id}.jpg`, await portrait(face, parts));

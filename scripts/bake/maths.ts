@@ -70,3 +70,11 @@ export function seeded(seed: number): () => number {
   MathUtils.seededRandom(seed);
   return () => MathUtils.seededRandom();
 }
+
+/** Evenly spaced directions, on a golden spiral. */
+export function spreadOverSphere(count: number): Vector3[] {
+  const goldenAngle = Math.PI * (3 - Math.sqrt(5));
+  return range(count).map(at =>
+    vec().setFromSphericalCoords(1, Math.acos(1 - (2 * at + 1) / count), at * goldenAngle),
+  );
+}

@@ -5,6 +5,7 @@ import { BASE_POINTS, LEFT_EYE_JOINT, readTarget } from '../source/makeHuman';
 import { LIP_LINE, SKIN_VERTICES, VERTEX, WATERLINE } from '../source/topology';
 import { bothSides, mirrored, mix, moved, type Field } from './field';
 import { closeGap } from './openings';
+import { sculpt } from './sculpt';
 
 /** Every head is scaled to this height, so that one camera frames them all. */
 const HEAD_HEIGHT_MM = 222;
@@ -29,10 +30,10 @@ function identity(look: Look): Field {
   // Not every ancestry has a CC0 target for old age, so all age as one that does.
   const agesLike = sex === 'female' ? 'asian' : 'caucasian';
   return mix(
-    [0.76, macro(ancestry, 'young')],
-    [0.08, macro('african', 'young')],
-    [0.08, macro('asian', 'young')],
-    [0.08, macro('caucasian', 'young')],
+    [0.64, macro(ancestry, 'young')],
+    [0.12, macro('african', 'young')],
+    [0.12, macro('asian', 'young')],
+    [0.12, macro('caucasian', 'young')],
     [age, macro(agesLike, 'old')],
     [-age, macro(agesLike, 'young')],
   );
@@ -59,13 +60,16 @@ export function shapeFace(look: Look): Face {
 
   // Any asymmetry on the mask must be the wearer's own.
   const place: Field = vertex => body[vertex].clone();
-  const even = moved(body, mix([0.5, mirrored(place)], [-0.5, place]));
+  const eye = centreOf(LEFT_EYE_JOINT.map(vertex => body[vertex]));
+  const even = moved(
+    body,
+    mix([0.5, mirrored(place)], [-0.5, place], [1, sculpt(body, eye, look)]),
+  );
   const points = moved(
     even,
     closeGap(even, LIP_LINE, { upperShare: 0.4, reachMm: 14, overlapMm: 0.4 }),
   );
 
-  const eye = centreOf(LEFT_EYE_JOINT.map(vertex => points[vertex]));
   const lids = [...WATERLINE.upper, ...WATERLINE.lower];
   const eyeRadius = average(lids.map(vertex => points[vertex].distanceTo(eye))) - 0.8;
   const landmarks = Object.entries(VERTEX).map(([name, vertex]) => [name, points[vertex]]);

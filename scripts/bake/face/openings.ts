@@ -9,11 +9,15 @@ export function sidesOf({ upper, lower }: Margins): number[] {
   return above.map((steps, vertex) => Math.sign(below[vertex] - steps) || 0);
 }
 
+const [segment, nearest] = [new Line3(), vec()];
+
 export function distanceToLine(point: Vector3, line: Vector3[]): number {
-  const nearest = vec();
-  const toSegment = (end: Vector3, at: number): number =>
-    new Line3(line[at], end).closestPointToPoint(point, true, nearest).distanceTo(point);
-  return Math.min(...line.slice(1).map(toSegment));
+  let least = Infinity;
+  for (let at = 1; at < line.length; at++) {
+    segment.set(line[at - 1], line[at]).closestPointToPoint(point, true, nearest);
+    least = Math.min(least, nearest.distanceTo(point));
+  }
+  return least;
 }
 
 export const linesOf = (points: Vector3[], { upper, lower }: Margins): Vector3[][] =>

@@ -10,8 +10,8 @@ import { materialOf } from './material';
 
 export const JOINTS = ['shoulders', 'head', 'eyeLeft', 'eyeRight'] as const;
 /** Smaller changes cannot be seen, and leaving them out keeps the targets sparse. */
-const LEAST_MOVE_M = 0.00004;
-const LEAST_CHANGE = 0.012;
+const LEAST_MOVE_M = 0.00006;
+const LEAST_CHANGE = 0.016;
 
 export const inMetres = ({ x, y, z }: Vector3): [number, number, number] => [
   x / 1000,
@@ -34,7 +34,7 @@ function addTargets(
     return poses.map(pose =>
       read(pose).map((row, vertex) => {
         const change = row.map((value, axis) => value - before[vertex][axis]);
-        return Math.hypot(...change) < least ? change.fill(0) : change;
+        return change.every(value => Math.abs(value) < least) ? change.fill(0) : change;
       }),
     );
   };

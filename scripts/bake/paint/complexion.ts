@@ -1,6 +1,7 @@
 import { CatmullRomCurve3, Color, type Vector3 } from 'three';
 import type { Face } from '../face/face';
 import { distanceToLine, linesOf } from '../face/openings';
+import { scalpOf } from '../hair/scalp';
 import { blob, pointAtX, ramp, vec } from '../maths';
 import { LASH_LINE, LIP_BORDER, LIP_LINE } from '../source/topology';
 import { grain, noise } from './picture';
@@ -85,9 +86,20 @@ function shave({ look, noseBase, throat }: Face): Layer {
   };
 }
 
+/** Roots under the hair, so that the hairline is soft and no bare scalp shows. */
+function scalp(face: Face): Layer {
+  const { insideMm } = scalpOf(face);
+  const roots = new Color(face.look.hairColour).multiplyScalar(0.4);
+  return (colour, point) => {
+    const inside = insideMm(point);
+    colour.multiplyScalar(1 - 0.14 * ramp(-14, 2, inside));
+    colour.lerp(roots, ramp(-2, 8, inside + 2.5 * grain(point, 0.9)));
+  };
+}
+
 /** The colour of the skin at a point on the left, given the source's tone there. */
 export function complexion(face: Face, natural: Color): (point: Vector3, tone: Color) => Color {
-  const layers = [flush, shave, lips, lidMargins].map(layer => layer(face));
+  const layers = [flush, shave, lips, lidMargins, scalp].map(layer => layer(face));
   return (point, tone) => {
     const onFace =
       ramp(-55, -20, point.z) * ramp(-6, 12, point.y - face.chin.y) * ramp(62, 42, point.y);

@@ -3,7 +3,7 @@ import { MeshBVH } from 'three-mesh-bvh';
 import type { Face } from '../face/face';
 import { relaxed } from '../face/field';
 import { distanceToLine } from '../face/openings';
-import { lerp, normalsOf, ramp, range, trianglesOf, vec } from '../maths';
+import { lerp, normalsOf, ramp, spreadOverSphere, trianglesOf, vec } from '../maths';
 import type { Pose } from '../shapes/poses';
 import {
   islandOf,
@@ -15,17 +15,12 @@ import {
 } from '../source/topology';
 
 const RAY_COUNT = 160;
-const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
-const SOFT_BOX = vec(0, 0.66, 0.75);
+const SOFT_BOX = vec(0, 0.55, 0.83);
 /** Light from all round, most of it from in front and above, and the same on both sides. */
-const SKY = range(RAY_COUNT).map(at => {
-  const direction = vec().setFromSphericalCoords(
-    1,
-    Math.acos(1 - (2 * at + 1) / RAY_COUNT),
-    at * GOLDEN_ANGLE,
-  );
-  return { direction, power: 0.25 + 2 * Math.max(0, direction.dot(SOFT_BOX)) ** 3 };
-});
+const SKY = spreadOverSphere(RAY_COUNT).map(direction => ({
+  direction,
+  power: 0.25 + 2 * Math.max(0, direction.dot(SOFT_BOX)) ** 3,
+}));
 const IN_MOUTH = new Set(SKIN_FACES.flatMap(face => (islandOf(face) === 'mouth' ? face.quad : [])));
 
 /** The share of the sky's light that reaches each vertex. */

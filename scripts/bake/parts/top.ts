@@ -19,13 +19,13 @@ const COLLAR = [
 ];
 const BODY_ROWS = 13;
 
+const evened = (loop: Vector3[]): Vector3[] =>
+  loop.map((point, at) => centreOf([loop.at(at - 1)!, point, loop[(at + 1) % loop.length]]));
+
 /** Rows of points from the collar down to the closed hem, each starting at the front. */
 export function topRows({ points, look }: Face): Vector3[][] {
   const [inner, outer] = [NECKLINE, SKIN_EDGE].map(loop =>
-    new CatmullRomCurve3(
-      loop.map(at => points[at]),
-      true,
-    ).getPoints(TOP_COLUMNS),
+    new CatmullRomCurve3(evened(evened(loop.map(at => points[at]))), true).getPoints(TOP_COLUMNS),
   );
   const neck = centreOf(inner).setX(0);
   const halfWidth = look.sex === 'female' ? 192 : 218;

@@ -58,9 +58,9 @@ export function mouthShapes(face: Face): Record<`mouth${Sided | Whole}` | 'cheek
 
   return {
     mouthSmile: mix(
-      [1, pullCorner(8, 8.5, -7)],
-      [times(left, upperLip), by(0, 3.2, -0.8)],
-      [times(left, lowerLip), by(0, -1.8, -0.8)],
+      [1, pullCorner(7.5, 7.5, -7)],
+      [times(left, upperLip), by(0, 4.2, -0.8)],
+      [times(left, lowerLip), by(0, -1, -0.8)],
       [times(left, lips, () => 0.16), thin],
       [cheek, by(1.6, 3, 4.2)],
     ),
@@ -71,16 +71,16 @@ export function mouthShapes(face: Face): Record<`mouth${Sided | Whole}` | 'cheek
       [times(left, lips), mix([0.35, thin], [1, by(0, 0, -1)])],
       [1, pullCorner(1.5, 0, -1)],
     ),
-    mouthUpperUp: mix([times(left, upperLip), by(0, 5, 0.8)]),
+    mouthUpperUp: mix([times(left, upperLip), by(0, 5.5, 0.8)]),
     mouthLowerDown: mix([times(left, lowerLip), by(0, -6, 1)]),
     mouthPucker: mix(
-      [times(around(84, 46, 80), () => 0.52), gather],
+      [times(around(84, 46, 80), () => 0.4), gather],
       [around(62, 34, 70), by(0, 0, 8)],
       [times(around(62, 34, 70), at => ramp(0, corner.x, Math.abs(points[at].x))), by(0, 0, 8)],
       [times(lips, () => -0.2), thin],
     ),
     mouthFunnel: mix(
-      [times(around(84, 46, 80), () => 0.25), gather],
+      [times(around(84, 46, 80), () => 0.18), gather],
       [around(70, 34, 70), by(0, 0, 5)],
       [times(upperLip, around(40, 34, 60)), by(0, 3, 1)],
       [times(lowerLip, around(40, 40, 60)), by(0, -4.5, 1.5)],

@@ -56,11 +56,14 @@ export function upperFaceShapes(face: Face): Record<Name, Field> {
       1,
     ),
     browOuterUp: relaxed(
-      mix([times(browSkin, near(face, vec(40, 22, 14), [52, 72, 64])), by(0, 8.5, 0)]),
+      mix([times(browSkin, near(face, vec(40, 22, 14), [52, 72, 64])), by(0, 7, 0)]),
       1,
     ),
     browInnerUp: bothSides(
-      relaxed(mix([times(browSkin, near(face, vec(10, 22, 24), [46, 72, 60])), by(0, 8, -0.4)]), 1),
+      relaxed(
+        mix([times(browSkin, near(face, vec(10, 22, 24), [46, 72, 60])), by(0, 6.5, -0.4)]),
+        1,
+      ),
     ),
     cheekSquint: mix([
       times(cheekSkin, near(face, vec(40, -24, 12), [36, 38, 44])),

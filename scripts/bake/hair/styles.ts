@@ -1,0 +1,179 @@
+import type { Vector3 } from 'three';
+import type { Look } from '../looks';
+import { lerp, ramp, range, spreadOverSphere, vec } from '../maths';
+import { grain } from '../paint/picture';
+import type { Scalp } from './scalp';
+
+/** One ribbon of hair. `layer` runs from 0 against the scalp to 1 on the outside. */
+export interface Lock {
+  path: Vector3[];
+  /** The point that the ribbon faces away from. */
+  behind: (point: Vector3) => Vector3;
+  widthMm: number;
+  layer: number;
+}
+
+type Style = (scalp: Scalp, random: () => number) => Lock[];
+
+function roots({ centre, insideMm, lifted }: Scalp, perSphere: number, marginMm = 1): Vector3[] {
+  return spreadOverSphere(perSphere)
+    .map(way => lifted(way.add(centre), 0))
+    .filter(root => insideMm(root) > marginMm);
+}
+
+/** Follows a comb over the skull. */
+function combed(
+  scalp: Scalp,
+  root: Vector3,
+  steps: number,
+  lengthMm: number,
+  comb: (point: Vector3) => Vector3,
+): Vector3[] {
+  const path = [root];
+  for (const step of range(steps)) {
+    const here = path[step];
+    const move = comb(here)
+      .projectOnPlane(here.clone().sub(scalp.centre))
+      .setLength(lengthMm / steps);
+    path.push(scalp.lifted(move.add(here), 0));
+  }
+  return path;
+}
+
+function short(topMm: number, volumeMm: number, sweep: number): Style {
+  return (scalp, random) =>
+    roots(scalp, 1150).map(root => {
+      const layer = random();
+      const onTop = ramp(35, 70, root.y);
+      const stray = vec(random() - 0.5, random() - 0.5, 0).multiplyScalar(0.22);
+      const comb = ({ y, z }: Vector3): Vector3 =>
+        vec(
+          (root.x > 36 ? 0.5 : -sweep) * onTop,
+          lerp(-0.9, 0.5, ramp(10, 70, y) * ramp(-90, -20, z)),
+          -0.8,
+        ).add(stray);
+      const lengthMm = lerp(lerp(9, 34, ramp(0, 26, scalp.insideMm(root))), topMm, onTop);
+      const heightMm =
+        lerp(4.5, volumeMm, onTop) * lerp(0.3, 1, layer) * (1 + 0.2 * grain(root, 24));
+      const path = combed(scalp, root, 4, lengthMm, comb).map((point, at) =>
+        scalp.lifted(point, 1 + heightMm * [0, 0.75, 1, 1, 0.9][at]),
+      );
+      return { path, behind: () => scalp.centre, widthMm: lerp(12, 17, onTop), layer };
+    });
+}
+
+function curly(volumeMm: number, tuftMm: number): Style {
+  return (scalp, random) =>
+    roots(scalp, 2700, 3).map(root => {
+      const layer = random();
+      const inside = scalp.insideMm(root);
+      const widthMm = lerp(9, tuftMm, ramp(2, 16, inside));
+      const heightAt = (point: Vector3): number =>
+        1.5 +
+        volumeMm *
+          Math.sqrt(layer * ramp(0, 38, scalp.insideMm(point))) *
+          lerp(0.5, 1, ramp(-30, 50, point.y)) *
+          (1 + 0.12 * grain(root, 16));
+      const half = vec(random() - 0.5, random() - 0.5, random() - 0.5)
+        .projectOnPlane(root.clone().sub(scalp.centre))
+        .setLength(widthMm / 2);
+      const ends = [root.clone().sub(half), root.clone().add(half)];
+      const path = ends.map((end, at) => scalp.lifted(end, heightAt(end) * lerp(0.8, 1.15, at)));
+      return { path, behind: () => scalp.centre, widthMm, layer };
+    });
+}
+
+const bun: Style = (scalp, random) => {
+  const tie = scalp.lifted(vec(0, 0.72, -0.7).add(scalp.centre), 0);
+  const knot = scalp.lifted(tie, 24);
+  const drawnBack = roots(scalp, 620, -1).map(root => {
+    const layer = random();
+    const comb = (point: Vector3): Vector3 =>
+      tie
+        .clone()
+        .sub(point)
+        .normalize()
+        .addScaledVector(
+          vec(Math.sign(root.x - 12), -0.75, 0),
+          1.5 * ramp(-60, 10, point.z) * ramp(15, 60, point.y),
+        );
+    const heightMm = lerp(3, 12, layer) * (1 + 0.25 * grain(root, 22));
+    const path = combed(scalp, root, 7, root.distanceTo(tie) * 1.1, comb).map((point, at) =>
+      scalp.lifted(point, 1.5 + heightMm * [0, 0.7, 1, 1, 1, 0.9, 0.7, 0.5][at]),
+    );
+    return { path, behind: () => scalp.centre, widthMm: 22, layer };
+  });
+  const wound = spreadOverSphere(44).map(way => {
+    const layer = random();
+    const axis = vec(random() - 0.5, 1, -1)
+      .projectOnPlane(way)
+      .normalize();
+    const path = range(7).map(at =>
+      way
+        .clone()
+        .applyAxisAngle(axis, (at - 3) * 0.45)
+        .multiplyScalar(lerp(28, 36, layer))
+        .add(knot),
+    );
+    return { path, behind: () => knot, widthMm: 22, layer };
+  });
+  return [...drawnBack, ...wound];
+};
+
+const bob: Style = (scalp, random) => {
+  const { centre, lifted } = scalp;
+  const partX = 16;
+  const parting = range(56).map(at =>
+    lifted(
+      vec(partX + (at % 2 ? 0.5 : -0.5), 0, 90)
+        .applyAxisAngle(vec(-1), 0.56 + at / 42)
+        .add(centre),
+      0,
+    ),
+  );
+  const all = [...parting, ...roots(scalp, 400).filter(({ y }) => y > centre.y + 4)];
+  return all.map((root, which) => {
+    const isParting = which < parting.length;
+    const side = isParting ? (which % 2) * 2 - 1 : Math.sign(root.x - partX);
+    const layer = lerp(ramp(20, 100, root.y), random(), 0.6);
+    const comb = ({ z }: Vector3): Vector3 =>
+      vec(
+        side * ramp(-75, -10, z - centre.z),
+        -0.7,
+        -0.62 * ramp(25, 70, z - centre.z) - ramp(0, -50, z - centre.z),
+      );
+    const fall = combed(scalp, root, 40, 200, comb).filter(({ y }) => y > centre.y);
+    const heightMm = lerp(7, 15, layer) + 2 * grain(root, 25);
+    const over = [0, 0.12, 0.32, 0.55, 0.78, 1].map(share =>
+      lifted(
+        fall[Math.round(share * (fall.length - 1))].clone().add(vec(0, -share, 0)),
+        1.5 + heightMm * Math.sqrt(share),
+      ),
+    );
+    const leaves = over[over.length - 1];
+    const endY = -104 - 14 * random();
+    const hanging = [
+      [0.3, 1.05],
+      [0.6, 1.04],
+      [0.84, 0.97],
+      [1, 0.86],
+    ].map(([down, flare]) =>
+      vec(leaves.x * flare, lerp(leaves.y, endY, down), lerp(centre.z, leaves.z, flare)),
+    );
+    return {
+      path: [...over, ...hanging],
+      behind: ({ y }) => vec(0, Math.min(y, centre.y), centre.z),
+      widthMm: 22,
+      layer,
+    };
+  });
+};
+
+export const HAIR_STYLES: Record<Look['hairStyle'], { locks: Style; isCurly: boolean }> = {
+  bun: { locks: bun, isCurly: false },
+  bob: { locks: bob, isCurly: false },
+  parted: { locks: short(62, 16, 1.1), isCurly: false },
+  swept: { locks: short(60, 12, 0.45), isCurly: false },
+  coils: { locks: curly(24, 24), isCurly: true },
+  crop: { locks: curly(6, 16), isCurly: true },
+};
