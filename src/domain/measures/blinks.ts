@@ -2,7 +2,7 @@ import { PAIR, bySide, otherSide, type BySide, type Side } from '../locations';
 import type { Take } from '../take';
 import type { Figure } from './figure';
 import { trackedTimeMs } from './gaps';
-import { crossingMs, findPeaks, type Peak } from './peaks';
+import { crossingMs, findPeaks, joinPeaks, type Peak } from './peaks';
 import { median, percentile } from './statistics';
 import {
   firstFrom,
@@ -23,6 +23,12 @@ const REACH_MS = 600;
 /** At half depth. Anything shorter is a glitch, and anything longer a held closure. */
 const MIN_DURATION_MS = 35;
 const MAX_DURATION_MS = 500;
+/** Prominence over duration. A lid that sinks with a glance or a smile is slower than a blink. */
+const MIN_BRISKNESS_PER_S = 0.75;
+/** Peaks closer than this are one closure that faltered. */
+const MIN_INTERVAL_MS = 180;
+/** Beyond this the pupil is covered. Looking down lowers the lid too, but less. */
+export const SHUT_FROM = 0.7;
 /** Evens out a fast tracker's noise, and changes nothing up to 100 Hz. */
 const SMOOTHING_MS = 9;
 
@@ -64,7 +70,7 @@ function blinkAt(lid: Trace, { before, top, after }: Peak): Blink | null {
     percentile(values.subarray(top, to + 1), 0),
   );
   const prominence = values[top] - base;
-  if (prominence < MIN_PROMINENCE) {
+  if (prominence < MIN_PROMINENCE || base >= SHUT_FROM) {
     return null;
   }
   const spanAt = (share: number): Span => ({
@@ -73,7 +79,8 @@ function blinkAt(lid: Trace, { before, top, after }: Peak): Blink | null {
   });
   const half = spanAt(0.5);
   const durationMs = half.endMs - half.startMs;
-  if (durationMs < MIN_DURATION_MS || durationMs > MAX_DURATION_MS) {
+  const longestMs = Math.min(MAX_DURATION_MS, (1000 * prominence) / MIN_BRISKNESS_PER_S);
+  if (durationMs < MIN_DURATION_MS || durationMs > longestMs) {
     return null;
   }
   const span = spanAt(0.1);
@@ -81,7 +88,13 @@ function blinkAt(lid: Trace, { before, top, after }: Peak): Blink | null {
 }
 
 function blinksIn(lid: Trace): Blink[] {
-  return findPeaks(lid.values, MIN_PROMINENCE).flatMap(peak => blinkAt(lid, peak) ?? []);
+  const { tMs, values } = lid;
+  const peaks = joinPeaks(
+    values,
+    findPeaks(values, MIN_PROMINENCE),
+    (first, second) => tMs[second.top] - tMs[first.top] < MIN_INTERVAL_MS,
+  );
+  return peaks.flatMap(peak => blinkAt(lid, peak) ?? []);
 }
 
 /** Each eye's blinks, in order. Partial blinks count, and held closures do not. */

@@ -34,3 +34,11 @@ export function figureText(
 export function readsCoupled(tracker: TrackerProfile, pair: PairKey, evenness: Figure): boolean {
   return typeof evenness === 'number' && evenness >= ALIKE_FROM && tracker.coupled.includes(pair);
 }
+
+export const secondsText = (tMs: number): string => `${(tMs / 1000).toFixed(2)} s`;
+
+/** "+0.12", "−0.12", or "0.00" for a change too small to show. */
+export function signedText(change: number, decimals = 2): string {
+  const size = Math.abs(change).toFixed(decimals);
+  return Number(size) === 0 ? size : `${change > 0 ? '+' : '−'}${size}`;
+}

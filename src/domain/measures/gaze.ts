@@ -1,7 +1,7 @@
 import { CHANNEL } from '../frame';
 import { PAIR, SIDES, bySide, type BySide, type Side } from '../locations';
 import type { Take } from '../take';
-import { findBlinks } from './blinks';
+import { SHUT_FROM, findBlinks } from './blinks';
 import type { Figure } from './figure';
 import { firstFrom, traceOf, trackedFrames, whyUnreadable, type Span, type Tracked } from './trace';
 
@@ -14,8 +14,6 @@ export type GazeRange = Record<(typeof GAZE_DIRECTIONS)[number], Figure>;
 const HOLD_MS = 100;
 /** The eye's angle is disturbed a little before a blink shows, and after. */
 const BLINK_MARGIN_MS = 50;
-/** Beyond this the pupil is covered. Looking down lowers the lid too, but less. */
-const SHUT_FROM = 0.7;
 
 const PITCH: BySide<number> = { left: CHANNEL.eyeLeftPitch, right: CHANNEL.eyeRightPitch };
 const YAW: BySide<number> = { left: CHANNEL.eyeLeftYaw, right: CHANNEL.eyeRightYaw };

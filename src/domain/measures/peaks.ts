@@ -41,6 +41,25 @@ export function findPeaks(values: Float32Array, swing: number): Peak[] {
   return peaks;
 }
 
+/** Makes one peak of neighbours that belong together, topped by the higher. */
+export function joinPeaks(
+  values: Float32Array,
+  peaks: Peak[],
+  together: (first: Peak, second: Peak) => boolean,
+): Peak[] {
+  const joined: Peak[] = [];
+  for (const peak of peaks) {
+    const last = joined[joined.length - 1];
+    if (last && together(last, peak)) {
+      last.top = values[peak.top] > values[last.top] ? peak.top : last.top;
+      last.after = peak.after;
+    } else {
+      joined.push({ ...peak });
+    }
+  }
+  return joined;
+}
+
 /** When the trace first comes down to `level` on its way from `top` to `limit`, between frames. */
 export function crossingMs(
   { tMs, values }: Trace,

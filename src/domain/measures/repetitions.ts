@@ -1,7 +1,7 @@
 import type { Take } from '../take';
 import type { Figure, Reason } from './figure';
-import { crossingMs, findPeaks, type Peak } from './peaks';
-import { percentile } from './statistics';
+import { crossingMs, findPeaks, joinPeaks, type Peak } from './peaks';
+import { median, percentile } from './statistics';
 import { MIN_MOVEMENT, restLevel } from './symmetry';
 import {
   firstFrom,
@@ -15,8 +15,10 @@ import {
 } from './trace';
 
 const SMOOTHING_MS = 20;
-/** A dip ends a repetition only if it is this share of the largest, so a wavering hold is one. */
-const RELEASE_SHARE = 0.3;
+/** A hold that wavers is one repetition, unless it drops to this share of its height. */
+const RELEASED_AT = 2 / 3;
+/** A twitch under this share of the median repetition is not one of them. */
+const LEAST_SHARE = 0.3;
 /** Speed is taken over this long at any frame rate, or a fast tracker's noise would set it. */
 const SPEED_WINDOW_MS = 60;
 
@@ -61,6 +63,17 @@ function halfHeightSpan(movement: Trace, { before, top, after }: Peak): Span {
   return { startMs: halfway(before), endMs: halfway(after) };
 }
 
+function repeatedPeaks(movement: Trace): (Peak & Span)[] {
+  const { values } = movement;
+  const isOneHold = (first: Peak, second: Peak): boolean =>
+    values[first.after] > RELEASED_AT * Math.min(values[first.top], values[second.top]);
+  const peaks = joinPeaks(values, findPeaks(values, MIN_MOVEMENT), isOneHold)
+    .map(peak => ({ ...peak, ...halfHeightSpan(movement, peak) }))
+    .filter(({ startMs, endMs }) => endMs - startMs > SPEED_WINDOW_MS);
+  const least = LEAST_SHARE * median(peaks.map(({ top }) => values[top]));
+  return peaks.filter(({ top }) => values[top] >= least);
+}
+
 function changeIn(each: Repetition[], key: 'size' | 'peakSpeedPerS'): Figure {
   if (each.length === 1) {
     return 'notApplicable';
@@ -86,17 +99,14 @@ export function findRepetitions(take: Take, indices: number[]): Repetitions[] | 
     tMs: a.tMs,
     values: a.values.map((value, at) => Math.max(value, b.values[at])),
   }));
-  const swing = Math.max(MIN_MOVEMENT, RELEASE_SHARE * percentile(largest.values, 1));
-  const peaks = findPeaks(largest.values, swing)
-    .map(peak => ({ from: peak.before, ...halfHeightSpan(largest, peak) }))
-    .filter(({ startMs, endMs }) => endMs - startMs > SPEED_WINDOW_MS);
+  const peaks = repeatedPeaks(largest);
 
   return movements.map(movement => {
-    const each = peaks.map(({ from, startMs, endMs }) => ({
+    const each = peaks.map(({ before, startMs, endMs }) => ({
       startMs,
       endMs,
       size: percentile(valuesBetween(movement, startMs, endMs), 1),
-      peakSpeedPerS: peakSpeedPerS(movement, from, endMs),
+      peakSpeedPerS: peakSpeedPerS(movement, before, endMs),
     }));
     return {
       each,

@@ -2,7 +2,7 @@ import { LOCATIONS, PAIRS, bySide, type BySide, type Pair, type PairKey } from '
 import type { Take } from '../take';
 import { readsCoupled, type Figure, type Reason } from './figure';
 import { movementBalance, symmetryIndex, type Balance } from './symmetry';
-import { traceOf, trackedFrames, whyUnreadable, type Trace, type Tracked } from './trace';
+import { trackedFrames, whyUnreadable, type Trace, type Tracked } from './trace';
 
 export interface Statistics {
   min: number;
@@ -27,14 +27,20 @@ export interface TakeSummary {
   pairs: Record<PairKey, PairSummary>;
 }
 
-function statisticsOf({ tMs, values }: Trace): Statistics {
-  const count = values.length;
-  let min = values[0];
+/** A location's trace and its statistics, in one pass. At least one frame must be tracked. */
+export function readLocation(
+  { take, offsets, tMs }: Tracked,
+  index: number,
+): Trace & { statistics: Statistics } {
+  const column = take.data.subarray(index);
+  const count = offsets.length;
+  const values = new Float32Array(count);
+  let min = column[offsets[0]];
   let max = min;
   let peak = 0;
   let sum = 0;
   for (let at = 0; at < count; at++) {
-    const value = values[at];
+    const value = (values[at] = column[offsets[at]]);
     sum += value;
     if (value > max) {
       max = value;
@@ -43,11 +49,12 @@ function statisticsOf({ tMs, values }: Trace): Statistics {
       min = value;
     }
   }
-  return { min, max, mean: sum / count, range: max - min, peakTMs: tMs[peak] };
+  const statistics = { min, max, mean: sum / count, range: max - min, peakTMs: tMs[peak] };
+  return { tMs, values, statistics };
 }
 
 export function summariseLocation(tracked: Tracked, index: number): LocationSummary {
-  return whyUnreadable(tracked, index) ?? statisticsOf(traceOf(tracked, index));
+  return whyUnreadable(tracked, index) ?? readLocation(tracked, index).statistics;
 }
 
 export function summarisePair(tracked: Tracked, pair: Pair): PairSummary {
@@ -56,13 +63,13 @@ export function summarisePair(tracked: Tracked, pair: Pair): PairSummary {
     const sides = bySide(side => summariseLocation(tracked, pair[side]));
     return { ...sides, symmetryIndex: reason, balance: reason, weakerSide: null, coupled: false };
   }
-  const traces = bySide(side => traceOf(tracked, pair[side]));
+  const traces = bySide(side => readLocation(tracked, pair[side]));
   const values = bySide(side => traces[side].values);
   // A healthy sideways glance is "in" for one eye only, so gaze has no balance.
   const { balance, weakerSide }: Balance =
     pair.kind === 'gaze' ? { balance: 'notApplicable', weakerSide: null } : movementBalance(values);
   return {
-    ...bySide(side => statisticsOf(traces[side])),
+    ...bySide(side => traces[side].statistics),
     symmetryIndex: symmetryIndex(values),
     balance,
     weakerSide,

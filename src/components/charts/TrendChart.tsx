@@ -1,0 +1,118 @@
+import { differenceInDays, format as formatTime, isSameDay } from 'date-fns';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../config/theme';
+import { spacedOut, type Tick } from '../../domain/charts/ticks';
+import {
+  dateRange,
+  inDateOrder,
+  linesByTracker,
+  widened,
+  type Range,
+  type TrendSeries,
+} from '../../domain/charts/trend';
+import { Text } from '../ui/Text';
+import { xIn, yIn } from './area';
+import { Curve } from './Curve';
+import { EventKey, EventMarkers, type TrendEvent } from './EventMarkers';
+import { Legend } from './Legend';
+import { Marker } from './Marker';
+import { Plot } from './Plot';
+import { describeSeries } from './spoken';
+import { seriesStroke } from './strokes';
+
+interface Props {
+  label: string;
+  series: readonly TrendSeries[];
+  /** It widens to hold any value outside it. */
+  domain: Range;
+  events?: readonly TrendEvent[];
+  format?(value: number): string;
+  /** Shows the shape alone, for someone who would rather not see numbers. */
+  hideValues?: boolean;
+}
+
+const shortNumber = (value: number): string => String(Number(value.toFixed(2)));
+
+/** Labels the visits' own dates, as many as fit. */
+function dateTicks(dates: number[], [from, to]: Range, room: number): Tick[] {
+  const withinYear = differenceInDays(to, from) < 365 ? 'd MMM' : 'MMM ’yy';
+  const kept = spacedOut(dates, (to - from) / room);
+  return kept.map((at, order) => ({
+    at,
+    label: formatTime(at, order > 0 && isSameDay(at, kept[order - 1]) ? 'HH:mm' : withinYear),
+  }));
+}
+
+/** Series against real dates, with numbered events. */
+export function TrendChart({
+  label,
+  series,
+  domain,
+  events = [],
+  format = shortNumber,
+  hideValues,
+}: Props): ReactNode {
+  const points = inDateOrder(series.flatMap(each => each.points));
+  if (points.length === 0) {
+    return null;
+  }
+  const drawn = series.map((each, order) => ({ ...each, stroke: seriesStroke(each.side, order) }));
+  const numbered = inDateOrder(events);
+  const dates = inDateOrder([
+    ...points,
+    ...numbered.slice(0, 1).filter(({ at }) => at < points[0].at),
+  ]).map(({ at }) => at);
+  const x = dateRange([...dates, ...events.map(event => event.at)]);
+  const y = widened(
+    domain,
+    points.map(point => point.value),
+  );
+  const levels = hideValues ? [] : [y[0], domain[0], (domain[0] + domain[1]) / 2, domain[1], y[1]];
+  return (
+    <View style={styles.chart}>
+      {series.length > 1 && <Legend entries={drawn} />}
+      <Plot
+        summary={
+          hideValues
+            ? label
+            : [`${label}.`, ...series.map(each => describeSeries(each, format))].join(' ')
+        }
+        height={124}
+        x={x}
+        y={y}
+        xTicks={room => dateTicks(dates, x, room)}
+        yTicks={spacedOut(levels, (y[1] - y[0]) / 7).map(at => ({ at, label: format(at) }))}
+      >
+        {area => (
+          <>
+            <EventMarkers area={area} events={numbered} />
+            {drawn.map(({ name, stroke, points: own }) => (
+              <Fragment key={name}>
+                {linesByTracker(own).map((line, order) => (
+                  <Curve
+                    key={order}
+                    area={area}
+                    stroke={stroke}
+                    points={line.map(({ at, value }) => ({ x: at, y: value }))}
+                  />
+                ))}
+                {own.map(({ at, value }, order) => (
+                  <Marker key={order} x={xIn(area, at)} y={yIn(area, value)} stroke={stroke} />
+                ))}
+              </Fragment>
+            ))}
+          </>
+        )}
+      </Plot>
+      <EventKey events={numbered} />
+      {linesByTracker(points).length > 1 && (
+        <Text variant="caption" colour="secondary">
+          Points from different trackers are not joined: their figures cannot be compared.
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { gap: space.xs } });
