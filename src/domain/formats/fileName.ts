@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 /** Four such parts and a date fit the 255 bytes that file systems allow. */
 const MAX_PART_LENGTH = 48;

@@ -4,7 +4,8 @@ import { takeOf, type Take } from '../take';
 import { MIRRORED } from './read/csvSource';
 import { csvText } from './read/csvText';
 import { readCsv } from './read/readCsv';
-import { ReadError, type ReadOptions, type Reading, type Steps } from './read/reading';
+import type { ReadOptions } from './read/options';
+import { ReadError, type Reading, type Steps } from './read/reading';
 import { readJson } from './read/readJson';
 
 const MAX_FILE_BYTES = 100 * 1000 * 1000;

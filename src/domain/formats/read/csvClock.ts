@@ -1,6 +1,7 @@
 import type { CsvHeader } from './csvHeader';
 import { numberIn } from './csvText';
-import { MS_PER_UNIT, ReadError, type ReadOptions, type TimeUnit } from './reading';
+import { TIME_UNITS, TIME_UNIT_KEYS, type ReadOptions, type TimeUnit } from './options';
+import { ReadError } from './reading';
 
 /** How a file's rows are placed in time. */
 export interface Clock {
@@ -12,14 +13,6 @@ export interface Clock {
   daily?: boolean;
   remark?: string;
 }
-
-export const TIME_UNIT_NAMES: Record<TimeUnit, string> = {
-  s: 'seconds',
-  ms: 'milliseconds',
-  us: 'microseconds',
-  ns: 'nanoseconds',
-};
-export const TIME_UNITS = Object.keys(TIME_UNIT_NAMES) as TimeUnit[];
 
 const TIME = '(t|time|timestamp|timecode|datetime|elapsed|elapsedtime|frametime)';
 const NAMES_UNIT: Record<TimeUnit, RegExp> = {
@@ -56,9 +49,9 @@ function scaled(at: number, msPerCount: number, remark?: string): Clock {
 function onlyLikelyUnit(cells: string[]): TimeUnit | undefined {
   const times = cells.map(numberIn).filter(Number.isFinite);
   const steps = times.slice(1).map((time, before) => time - times[before]);
-  return TIME_UNITS.find(unit => {
+  return TIME_UNIT_KEYS.find(unit => {
     const likely = steps
-      .map(step => step * MS_PER_UNIT[unit])
+      .map(step => step * TIME_UNITS[unit].ms)
       .filter(stepMs => stepMs >= LIKELY_STEP_MS.least && stepMs <= LIKELY_STEP_MS.most);
     return likely.length > steps.length / 2;
   });
@@ -68,7 +61,7 @@ function ownClock(names: string[], sample: string[][], timeUnit?: TimeUnit): Clo
   for (const [unit, pattern] of Object.entries(NAMES_UNIT)) {
     const at = names.findIndex(name => pattern.test(name));
     if (at >= 0) {
-      return scaled(at, MS_PER_UNIT[unit as TimeUnit]);
+      return scaled(at, TIME_UNITS[unit as TimeUnit].ms);
     }
   }
   for (const [at, name] of names.entries()) {
@@ -79,7 +72,7 @@ function ownClock(names: string[], sample: string[][], timeUnit?: TimeUnit): Clo
       }
       const unit = timeUnit ?? onlyLikelyUnit(cells);
       if (unit) {
-        return scaled(at, MS_PER_UNIT[unit], `Times were read as ${TIME_UNIT_NAMES[unit]}.`);
+        return scaled(at, TIME_UNITS[unit].ms, `Times were read as ${TIME_UNITS[unit].name}.`);
       }
     }
   }

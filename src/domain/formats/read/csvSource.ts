@@ -4,10 +4,11 @@ import { LOCATION_COUNT } from '../../locations';
 import { UNSWAPPED, type SideMapping } from '../../sides';
 import type { TrackerProfile } from '../../take';
 import type { CsvHeader } from './csvHeader';
-import { ReadError, type ReadOptions, type Reading } from './reading';
+import type { ReadOptions } from './options';
+import { ReadError, type Reading } from './reading';
 
 /** What is known of the tool that wrote a CSV. */
-export interface CsvSource extends Pick<Reading, 'formatName' | 'sides' | 'sidesNote'> {
+export interface CsvSource extends Pick<Reading, 'formatName' | 'sides' | 'sidesAdvice'> {
   tracker: Omit<TrackerProfile, 'unmeasured'>;
   /** What an angle is multiplied by to give our degrees. */
   angleScale(channel: number): number;
@@ -16,14 +17,11 @@ export interface CsvSource extends Pick<Reading, 'formatName' | 'sides' | 'sides
 }
 
 export const MIRRORED: SideMapping = { pairs: true, directions: true, angles: true };
-export const OWN_SIDES_NOTE = 'Left in the file is read as the subject’s left.';
-const MIRRORED_NOTE = 'This kind of file is mirrored: its left is read as the subject’s right.';
 
 const PLAIN: CsvSource = {
   formatName: 'CSV',
   tracker: { id: 'csv', name: 'Unnamed tracker', coupled: [] },
   sides: UNSWAPPED,
-  sidesNote: OWN_SIDES_NOTE,
   angleScale: () => 1,
   blind: { groups: [], level: 0 },
 };
@@ -33,14 +31,13 @@ const RAW_ARKIT: CsvSource = {
   formatName: 'ARKit CSV',
   tracker: { id: 'arkit-csv', name: 'ARKit, imported', coupled: ARKIT.coupled },
   sides: MIRRORED,
-  sidesNote: MIRRORED_NOTE,
 };
 
 const MEDIAPIPE: CsvSource = {
   ...PLAIN,
   formatName: 'MediaPipe CSV',
   tracker: { id: 'mediapipe-csv', name: 'MediaPipe, imported', coupled: [] },
-  sidesNote: `${OWN_SIDES_NOTE} Swap them if the video was mirrored, as selfies often are.`,
+  sidesAdvice: 'Swap them if the video was mirrored, as selfies often are.',
   blind: {
     // A pair is one group: one still side beside a moving one is a finding, not a dead column.
     groups: [
@@ -62,9 +59,6 @@ function liveLinkFace(generation: Generation): CsvSource {
     formatName: `Live Link Face, ${generation} header`,
     tracker: { id: 'live-link-face', name: 'Live Link Face', coupled: ARKIT.coupled },
     sides: { ...MIRRORED, pairs: older },
-    sidesNote: older
-      ? MIRRORED_NOTE
-      : `${OWN_SIDES_NOTE} Its sideways movements and angles are mirrored, and are turned back.`,
     angleScale: channel => (channel === CHANNEL.headPitch ? -180 : 180) / Math.PI,
     blind: { groups: [['headPitch', 'headYaw', 'headRoll']], level: 0 },
   };

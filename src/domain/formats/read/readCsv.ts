@@ -5,7 +5,8 @@ import { findHeader } from './csvHeader';
 import { sourceOf, trackerOf, type CsvSource } from './csvSource';
 import { csvChunks, csvText, isMissing } from './csvText';
 import { IncompleteRow, ValueReader } from './csvValues';
-import { quoted, rowError, type ReadOptions, type Reading, type Steps } from './reading';
+import type { ReadOptions } from './options';
+import { quoted, rowError, type Reading, type Steps } from './reading';
 import { Timeline } from './timeline';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -100,6 +101,13 @@ export function* readCsv(bytes: Uint8Array, options: ReadOptions): Steps<Reading
   const unseen = [...values.absentChannels(), ...clearDeadChannels(data, source.blind)];
   const unmeasured = CHANNEL_KEYS.filter((_, channel) => unseen.includes(channel));
   const take = takeOf(data, trackerOf(source, unmeasured));
-  const { formatName, sides, sidesNote } = source;
-  return { take, formatName, sides, sidesNote, remarks: [...remarks, ...timeRemarks], labels: {} };
+  const { formatName, sides, sidesAdvice } = source;
+  return {
+    take,
+    formatName,
+    sides,
+    sidesAdvice,
+    remarks: [...remarks, ...timeRemarks],
+    labels: {},
+  };
 }

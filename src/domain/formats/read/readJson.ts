@@ -3,9 +3,11 @@ import { z } from 'zod';
 import { ANGLE_KEYS, CHANNEL_KEYS, FRAME_SIZE, TRACKED } from '../../frame';
 import { LOCATION_COUNT, PAIRS } from '../../locations';
 import { UNSWAPPED } from '../../sides';
-import { isMeasured, takeOf } from '../../take';
+import { subjectCode } from '../../subject';
+import { takeOf } from '../../take';
+import { recordingForm } from '../../tasks';
+import { measuredChannels } from '../channels';
 import { JSON_FORMAT, JSON_VERSION } from '../jsonFormat';
-import { OWN_SIDES_NOTE } from './csvSource';
 import { ReadError, type Reading, type Steps } from './reading';
 import { Timeline } from './timeline';
 
@@ -17,8 +19,8 @@ const fileSchema = z.object({
   version: z.number().max(JSON_VERSION, 'A newer Mimetry wrote this file. Update the app.'),
   recording: z
     .object({
-      subjectCode: z.string().optional(),
-      taskLabel: z.string().nullish(),
+      subjectCode: subjectCode.optional(),
+      taskLabel: recordingForm.shape.taskLabel.nullish(),
       startedAt: z.iso.datetime({ offset: true }).transform(Date.parse).optional(),
       sidesChecked: z.boolean().optional(),
     })
@@ -84,7 +86,7 @@ function copyChannels(
 
 export function* readJson(bytes: Uint8Array): Steps<Reading> {
   const { recording, tracker, frames } = checked(fileSchema, yield* parse(bytes));
-  const channels = CHANNEL_KEYS.flatMap((key, at) => (isMeasured(tracker, key) ? at : []));
+  const channels = measuredChannels(tracker);
   const timeline = new Timeline('frame');
   for (let index = 0; index < frames.length; index++) {
     const place = `frame ${index}`;
@@ -103,7 +105,6 @@ export function* readJson(bytes: Uint8Array): Steps<Reading> {
     take: takeOf(data, tracker),
     formatName: 'Mimetry JSON',
     sides: UNSWAPPED,
-    sidesNote: OWN_SIDES_NOTE,
     remarks,
     labels: recording,
   };

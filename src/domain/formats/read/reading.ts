@@ -1,27 +1,6 @@
 import type { SideMapping } from '../../sides';
 import type { Take } from '../../take';
-
-export const MS_PER_UNIT = { s: 1000, ms: 1, us: 1e-3, ns: 1e-6 } as const;
-export type TimeUnit = keyof typeof MS_PER_UNIT;
-
-export interface ReadOptions {
-  /** For a time column whose name gives no unit. */
-  timeUnit?: TimeUnit;
-  /** For a file with no usable times. */
-  rateHz?: number;
-  /** For a Live Link Face file whose header has lost both its order and its case. */
-  liveLinkHeader?: 'newer' | 'older';
-  /** Exchanges left and right after the file is read in the usual way. */
-  swapSides?: boolean;
-}
-
-/** What our JSON says of the recording that it came from. */
-export interface TakeLabels {
-  subjectCode?: string;
-  taskLabel?: string | null;
-  startedAt?: number;
-  sidesChecked?: boolean;
-}
+import type { TakeLabels } from '../jsonFormat';
 
 export interface Reading {
   take: Take;
@@ -29,8 +8,8 @@ export interface Reading {
   formatName: string;
   /** What was exchanged to put the file on the subject's own sides. */
   sides: SideMapping;
-  /** How the sides were read, in a sentence. */
-  sidesNote: string;
+  /** When to doubt that, in a sentence. */
+  sidesAdvice?: string;
   /** Whatever else was decided or left out, a sentence each. */
   remarks: string[];
   labels: TakeLabels;

@@ -1,0 +1,37 @@
+import { foldCase } from '../../domain/text';
+import type { Recording } from '../../types/model/recording';
+import type { Subject } from '../../types/model/subject';
+import type { Work } from '../../utils/work';
+import type { Database } from '../database/database';
+import { saveSubject, subjects } from '../database/subjects';
+import { saveTake } from '../database/takes';
+import type { Candidate } from './previewFiles';
+import { readPicked } from './readPicked';
+
+/** Where an imported take is filed. A subject is added if none has the code. */
+export interface Filing extends Pick<Recording, 'taskLabel' | 'startedAt'> {
+  subjectCode: string;
+}
+
+async function subjectCoded(db: Database, code: string): Promise<Subject> {
+  const [subject] = await subjects.where(db, 'codeKey = ?', [foldCase(code)]);
+  return subject ?? saveSubject(db, { code, affectedSide: 'unknown', conditionNote: null });
+}
+
+/** Stores the file as a recording, once all of it has been read. */
+export async function importFile(
+  db: Database,
+  { file, options }: Candidate,
+  { subjectCode, taskLabel, startedAt }: Filing,
+  work: Work,
+): Promise<Recording> {
+  const { take, sides, labels } = await readPicked(file, options, work);
+  return saveTake(db, take, {
+    subjectId: (await subjectCoded(db, subjectCode)).id,
+    taskLabel,
+    startedAt,
+    status: 'imported',
+    sidesMadeWith: sides,
+    sidesChecked: labels.sidesChecked ? sides : null,
+  });
+}

@@ -1,0 +1,45 @@
+import type { ReadOptions } from '../../domain/formats/read/options';
+import { ReadError, type Reading } from '../../domain/formats/read/reading';
+import { checkFileSize, readTakeInSteps } from '../../domain/formats/readTake';
+import { MIN_DURATION_MS, takeFacts } from '../../domain/take';
+import type { Work } from '../../utils/work';
+import type { PickedFile } from '../files/files';
+
+const BYTES_A_READ = 512 * 1024;
+/** How much of the work is loading the bytes. */
+const LOADING = 0.4;
+
+async function bytesOf(file: PickedFile, work: Work): Promise<Uint8Array> {
+  checkFileSize(file.sizeBytes, file.name);
+  const bytes = new Uint8Array(file.sizeBytes);
+  for (let at = 0; at < bytes.length; at += BYTES_A_READ) {
+    await work.step((LOADING * at) / bytes.length);
+    bytes.set(await file.read(at, BYTES_A_READ), at);
+  }
+  return bytes;
+}
+
+/** Throws a `ReadError` unless the file can become a recording. */
+export async function readPicked(
+  file: PickedFile,
+  options: ReadOptions,
+  work: Work,
+): Promise<Reading> {
+  const steps = readTakeInSteps(await bytesOf(file, work), file.name, options);
+  let step = steps.next();
+  while (!step.done) {
+    await work.step(LOADING + (1 - LOADING) * step.value);
+    step = steps.next();
+  }
+  const { durationMs, frameCount } = takeFacts(step.value.take);
+  // The last frame lasts as long as the others, and its time was rounded.
+  if ((durationMs * frameCount) / Math.max(1, frameCount - 1) + 1 < MIN_DURATION_MS) {
+    throw new ReadError('The take is shorter than 1 second.').inFile(file.name);
+  }
+  return step.value;
+}
+
+/** The part of some work that falls to one of several files. */
+export function shareOf(work: Work, done: number, count: number): Work {
+  return { step: share => work.step((done + share) / count) };
+}

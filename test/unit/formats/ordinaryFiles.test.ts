@@ -1,0 +1,119 @@
+import type { ReadOptions } from '../../../src/domain/formats/read/options';
+import { checkFileSize, readTake, readTakeInSteps } from '../../../src/domain/formats/readTake';
+import { FRAME_SIZE } from '../../../src/domain/frame';
+import { timeAt } from '../../../src/domain/take';
+import { scriptedTake } from '../../standins/faceScript';
+import { restlessFace } from '../../standins/restlessFace';
+import { csvOf } from '../../support/takeFiles';
+
+// Long enough to be parsed in several chunks.
+const clean = csvOf(scriptedTake(restlessFace(1), 6000));
+const read = (text: string, options?: ReadOptions) =>
+  readTake(Buffer.from(text), 'take.csv', options);
+const expected = read(clean).take;
+const bytesOf = (data: Float32Array) => Buffer.from(data.slice().buffer).toString('base64');
+
+function withRows(change: (cells: string[], row: number) => (string | number)[]) {
+  const rows = clean.trimEnd().split('\n');
+  return rows.map((line, at) => `${change(line.split(','), at + 1)}\n`).join('');
+}
+
+const withCell = (row: number, column: number, cell: string) =>
+  withRows((cells, at) => cells.map((old, i) => (at === row && i === column ? cell : old)));
+
+const withTimes = (title: string, timeOf: (tMs: number) => string | number) =>
+  withRows(([, tMs, ...rest], row) => [row === 1 ? title : timeOf(+tMs), ...rest]);
+
+test.each<[string, () => string]>([
+  ['semicolons with decimal commas', () => clean.replace(/,/g, ';').replace(/\./g, ',')],
+  [
+    'quoted decimal commas',
+    () => withRows(cells => cells.map(cell => `"${cell.replace('.', ',')}"`)),
+  ],
+  ['tabs', () => clean.replace(/,/g, '\t')],
+  ['a BOM before the time column', () => `\ufeff${withRows(cells => cells.slice(1))}`],
+  ['Windows line ends', () => clean.replace(/\n/g, '\r\n')],
+  ['old Mac line ends', () => clean.replace(/\n/g, '\r')],
+  ['mixed line ends', () => clean.replace(/5\n/g, '5\r\n')],
+  ['no last line end', () => clean.trimEnd()],
+  ['a header in capitals', () => clean.toUpperCase()],
+  ['a header in snake case', () => clean.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`)],
+  ['reordered columns', () => withRows(cells => cells.reverse())],
+  ['spaces after commas', () => clean.replace(/,/g, ', ')],
+  ['an extra column of text', () => withRows(cells => ['"Zoë, ""B""\nagain"', ...cells])],
+  ['empty rows', () => clean.replace(/\n/g, '\n\n,,,\n')],
+  ['a title above the header', () => `Visit 2; smile, then rest\n\n${clean}`],
+  [
+    'R’s row names and NA',
+    () => withRows((cells, row) => [`"${row - 1 || ''}"`, ...cells.map(cell => cell || 'NA')]),
+  ],
+  ['times in seconds, by name', () => withTimes('time (seconds)', tMs => tMs / 1000)],
+  ['times in seconds, by their steps', () => withTimes('timestamp', tMs => 1.7e9 + tMs / 1000)],
+  ['times in microseconds', () => withTimes('timestamp_us', tMs => tMs * 1000)],
+  ['dates and times', () => withTimes('time', tMs => new Date(86399000 + tMs).toISOString())],
+])('%s give the clean file’s take', (_, make) => {
+  const { take } = read(make());
+  expect(bytesOf(take.data) === bytesOf(expected.data)).toBe(true);
+  expect(take.tracker).toEqual(expected.tracker);
+});
+
+test.each([8, 100, 400])(
+  'a last row cut short by %i characters is left out, with a remark',
+  cut => {
+    const { take, remarks } = read(clean.slice(0, -cut));
+    expect(bytesOf(take.data) === bytesOf(expected.data.subarray(0, -FRAME_SIZE))).toBe(true);
+    expect(remarks).toEqual(['The last row, row 361, is cut off and was left out.']);
+  },
+);
+
+test('a row that repeats a time is left out, with a remark', () => {
+  const { take, remarks } = read(clean.replace(/^5,.*\n/m, '$&$&'));
+  expect(take.frameCount).toBe(expected.frameCount);
+  expect(remarks[0]).toMatch('row 8');
+});
+
+test.each<[string, () => string]>([
+  [
+    'take.csv, row 350: browDownLeft is “high”, which is not a number',
+    () => withCell(350, 3, 'high'),
+  ],
+  ['take.csv, row 9: browDownLeft is 45, but values run from 0 to 1', () => withCell(9, 3, '45')],
+  ['take.csv, row 9: browDownLeft has no value', () => withCell(9, 3, '')],
+  ['take.csv, row 2: browDownLeft has no value, though row 3', () => withCell(2, 3, '')],
+  ['take.csv, row 9: headRoll is “Infinity”', () => withCell(9, 61, 'Infinity')],
+  ['take.csv, row 9: The time goes backwards', () => withCell(9, 1, '5')],
+  ['take.csv, row 9: “noon” is not a time', () => withCell(9, 1, 'noon')],
+  ['take.csv, row 9: The row has 63 cells, but the header has 62', () => withCell(9, 3, '0,5')],
+  [
+    'take.csv, row 9: The row has 61 cells',
+    () => withRows((cells, row) => cells.slice(0, row === 9 ? 61 : 62)),
+  ],
+  ['take.csv, row 350: A quotation mark is not closed', () => withCell(350, 3, '"0.5')],
+  ['take.csv, row 1: Two columns are named jawOpen', () => withCell(1, 3, 'JawOpen')],
+  ['take.csv: The file holds no frames', () => clean.split('\n')[0]],
+  ['take.csv: No row names the locations', () => 'a,b\n1,2\n'],
+  ['take.csv: The file is empty', () => ''],
+])('%s', (message, make) => {
+  expect(() => read(make())).toThrow(message);
+});
+
+test('a file without times asks for the rate, and then uses it', () => {
+  const timeless = withRows(cells => cells.slice(2));
+  expect(() => read(timeless)).toThrow(expect.objectContaining({ question: 'rateHz' }));
+  expect(timeAt(read(timeless, { rateHz: 25 }).take, 100)).toBe(4000);
+  expect(timeAt(read(clean, { rateHz: 25 }).take, 60)).toBe(1000);
+});
+
+test('times that fit no unit ask for it, and then use it', () => {
+  const slow = withTimes('time', tMs => Math.round(tMs * 0.06));
+  expect(() => read(slow)).toThrow(expect.objectContaining({ question: 'timeUnit' }));
+  expect(timeAt(read(slow, { timeUnit: 's' }).take, 100)).toBe(100000);
+});
+
+test('past the limits, a file is refused without being read to its end', () => {
+  expect(() => checkFileSize(100e6 + 1, 'big.csv')).toThrow(
+    'big.csv: The file is larger than 100 MB',
+  );
+  const steps = readTakeInSteps(Buffer.from(withTimes('tMs', tMs => tMs * 600)), 'long.csv');
+  expect(() => steps.next()).toThrow('long.csv, row 63: The take is longer than 10 minutes');
+});
