@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { openDatabase } from '../src/services/database/database';
-import type { FaceTracker } from '../src/services/tracking/faceTracker';
 import { messageOf } from '../src/utils/errors';
 import type { PanelAction } from './action';
 import { openStorage } from './adapters/storage';
@@ -8,14 +7,14 @@ import { FACE_NAMES, faceName, showFace } from './face';
 
 const ACTIONS = import.meta.glob<PanelAction>('./actions/*.ts', { eager: true, import: 'default' });
 
-export function Panel({ tracker }: { tracker?: FaceTracker }): ReactNode {
+export function Panel(): ReactNode {
   const [open, setOpen] = useState(false);
   const [outcome, setOutcome] = useState('');
 
   async function run(action: PanelAction): Promise<void> {
     setOutcome('Working…');
     const storage = await openStorage();
-    await action.run({ storage, tracker, openDb: () => openDatabase(storage) });
+    await action.run({ storage, openDb: () => openDatabase(storage) });
     if (action.restarts) {
       location.reload();
     } else {

@@ -1,5 +1,4 @@
 import type { Database } from '../src/services/database/database';
-import type { FaceTracker } from '../src/services/tracking/faceTracker';
 import type { BrowserStorage } from './adapters/sqlite.worker';
 
 /** A button in the panel: the default export of each file in `actions/`. */
@@ -7,9 +6,5 @@ export interface PanelAction {
   label: string;
   /** The app starts again afterwards, to read what was changed behind its back. */
   restarts?: boolean;
-  run(context: {
-    storage: BrowserStorage;
-    tracker?: FaceTracker;
-    openDb(): Promise<Database>;
-  }): Promise<unknown>;
+  run(context: { storage: BrowserStorage; openDb(): Promise<Database> }): Promise<unknown>;
 }

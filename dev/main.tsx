@@ -35,15 +35,9 @@ enableScreens();
 
 const app = createRoot(document.getElementById('app')!);
 const aside = Object.assign(document.createElement('aside'), { id: 'panel' });
-const panel = createRoot(document.documentElement.appendChild(aside));
+createRoot(document.documentElement.appendChild(aside)).render(<Panel />);
 
 loadFace().then(
-  face => {
-    app.render(<App services={browserServices(face)} />);
-    panel.render(<Panel tracker={face.tracker} />);
-  },
-  cause => {
-    app.render(<p>{messageOf(cause)}</p>);
-    panel.render(<Panel />);
-  },
+  face => app.render(<App services={browserServices(face)} />),
+  cause => app.render(<p>{messageOf(cause)}</p>),
 );

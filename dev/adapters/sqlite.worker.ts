@@ -6,7 +6,7 @@ import { wasmDriver } from '../../test/standins/wasmDriver';
 const FILE = '/mimetry.sqlite';
 
 async function openFile(): Promise<{ driver: SqlDriver; wipe(): Promise<unknown> }> {
-  // Its complaint about the other OPFS driver, which needs special headers, does not concern us.
+  // It would print each error that it throws, and remark on an OPFS driver that we do not use.
   Object.assign(globalThis, { sqlite3ApiConfig: { warn() {} } });
   const pool = await (await initSqlite()).installOpfsSAHPoolVfs({});
   const connection = new pool.OpfsSAHPoolDb(FILE);

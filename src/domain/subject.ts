@@ -9,11 +9,13 @@ export const AFFECTED_SIDE_PHRASES: Record<AffectedSide, string> = {
   unknown: 'Affected side unknown',
 };
 
-export const subjectCode = z
+export const MAX_CODE_LENGTH = 40;
+
+const subjectCode = z
   .string()
   .trim()
   .min(1, 'Enter a code, such as P-001')
-  .max(40, 'A code has at most 40 characters');
+  .max(MAX_CODE_LENGTH, `A code has at most ${MAX_CODE_LENGTH} characters`);
 
 export const subjectForm = z.object({
   code: subjectCode,

@@ -28,6 +28,6 @@ export function useLeaveGuard(
     openQuestions
       .get()
       .find(open => open.title === question.title)
-      ?.answer(false);
+      ?.answer(null);
   }, [question.title]);
 }

@@ -1,6 +1,6 @@
 import { createCell } from '../utils/cell';
 import { toast } from '../utils/toast';
-import type { Work } from '../utils/work';
+import { Cancelled, type Work } from '../utils/work';
 import { useCell } from './useCell';
 
 const BREATH_EVERY_MS = 60;
@@ -31,7 +31,7 @@ async function run<Result>(
       breathedAt = Date.now();
     }
     if (cancelled) {
-      throw new Error('Cancelled');
+      throw new Cancelled();
     }
   }
   busy.set(true);
@@ -39,7 +39,7 @@ async function run<Result>(
     await step(0);
     return await task({ step });
   } catch (cause) {
-    if (cancelled) {
+    if (cause instanceof Cancelled) {
       toast.info('Cancelled');
     } else {
       toast.error(cause);

@@ -1,6 +1,7 @@
 import {
   combineSlices,
   configureStore,
+  createAction,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
@@ -19,9 +20,9 @@ import { viewSlice } from './slices/view';
 /** Each is kept as one row of the settings table. */
 const SLICES = [activeSubjectSlice, maskSlice, practiceSlice, preferencesSlice, viewSlice] as const;
 
-const reducer = combineSlices(dataApi, ...SLICES);
+const combined = combineSlices(dataApi, ...SLICES);
 
-export type RootState = ReturnType<typeof reducer>;
+export type RootState = ReturnType<typeof combined>;
 export type AppDispatch = ThunkDispatch<RootState, StoreExtra, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export type AppThunk<Result = void> = ThunkAction<
@@ -30,6 +31,17 @@ export type AppThunk<Result = void> = ThunkAction<
   StoreExtra,
   UnknownAction
 >;
+
+export const settingsRead = createAction<Record<string, object>>('settingsRead');
+
+function reducer(before: RootState | undefined, action: UnknownAction): RootState {
+  const state = combined(before, action);
+  if (!settingsRead.match(action)) {
+    return state;
+  }
+  const slices = SLICES.map(({ name }) => [name, { ...state[name], ...action.payload[name] }]);
+  return { ...state, ...Object.fromEntries(slices) };
+}
 
 function keepSettings(store: AppStore, { db }: StoreExtra): void {
   let seen = store.getState();
@@ -46,12 +58,8 @@ function keepSettings(store: AppStore, { db }: StoreExtra): void {
 }
 
 export async function openStore(extra: StoreExtra): Promise<AppStore> {
-  const saved = await readSettings(extra.db);
   const store = configureStore({
     reducer,
-    preloadedState: Object.fromEntries(
-      SLICES.map(slice => [slice.name, { ...slice.getInitialState(), ...saved[slice.name] }]),
-    ),
     middleware: defaults =>
       // Both checks walk every cached row on every action, which stalls a full clinic in development.
       defaults({
@@ -60,6 +68,7 @@ export async function openStore(extra: StoreExtra): Promise<AppStore> {
         serializableCheck: false,
       }).concat(dataApi.middleware),
   });
+  store.dispatch(settingsRead(await readSettings(extra.db)));
   extra.db.onChange(() => store.dispatch(dataApi.util.invalidateTags(['database'])));
   keepSettings(store, extra);
   return store;

@@ -1,4 +1,5 @@
 import { UNSWAPPED } from '../domain/sides';
+import { clearUnfinishedRestore } from '../services/backup/restoreFrames';
 import { openDatabase, type Database } from '../services/database/database';
 import { recoverRecordings } from '../services/database/recordingEdits';
 import type { Services } from '../services/services';
@@ -18,6 +19,7 @@ export async function launch(services: Services): Promise<Launched> {
   // First, as on a full disk it may free the room that the database needs.
   await files.clearCache().catch(toast.error);
   const db = await openDatabase(await services.openSql());
+  await clearUnfinishedRestore(db).catch(toast.error);
   const store = await openStore({ db, services });
   if ((await recoverRecordings(db)) > 0) {
     toast.warning(

@@ -1,31 +1,50 @@
 import { createCell } from './cell';
 
-export interface Question {
+interface Prompt {
   title: string;
   message: string;
+  /** Only a button answers it: not Back, Escape or a tap outside. */
+  insistent?: boolean;
+}
+
+interface Choices extends Prompt {
+  choices: { label: string; kind?: 'main' | 'danger' }[];
+}
+
+export interface Question extends Prompt {
   confirmLabel: string;
   /** "Cancel" when left out; null leaves only the one button. */
   cancelLabel?: string | null;
   /** Confirming destroys something. */
   danger?: boolean;
-  /** Only a button answers it: not Back, Escape or a tap outside. */
-  insistent?: boolean;
 }
 
-export const openQuestions = createCell<(Question & { answer(confirmed: boolean): void })[]>([]);
+export const openQuestions = createCell<(Choices & { answer(label: string | null): void })[]>([]);
 
-/** Shows a dialog over everything, and tells whether the user confirmed. */
-export function ask(question: Question): Promise<boolean> {
+/** Shows a dialog over everything. Gives the label that was pressed, or null if it was dismissed. */
+export function choose(question: Choices): Promise<string | null> {
   return new Promise(resolve => {
     const open = {
       ...question,
-      answer(confirmed: boolean): void {
+      answer(label: string | null): void {
         openQuestions.set(openQuestions.get().filter(other => other !== open));
-        resolve(confirmed);
+        resolve(label);
       },
     };
     openQuestions.set([...openQuestions.get(), open]);
   });
+}
+
+/** Tells whether the user confirmed. */
+export async function ask({
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  danger,
+  ...prompt
+}: Question): Promise<boolean> {
+  const confirm = { label: confirmLabel, kind: danger ? 'danger' : 'main' } as const;
+  const choices = cancelLabel === null ? [confirm] : [{ label: cancelLabel }, confirm];
+  return (await choose({ ...prompt, choices })) === confirmLabel;
 }
 
 export const DISCARD_CHANGES: Question = {

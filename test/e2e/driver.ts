@@ -119,6 +119,19 @@ export class AppDriver {
     );
   }
 
+  /** From Replay: the cells of each frame's row in the exported CSV. */
+  async exportedFrames() {
+    const files = await this.shared(() => this.press('Analysis', 'Export', 'Export CSV'), 2);
+    const text = files
+      .map(file => file.buffer.toString())
+      .find(csv => csv.startsWith('index,tMs'))!;
+    return text
+      .trim()
+      .split(/\r?\n/)
+      .slice(1)
+      .map(row => row.split(','));
+  }
+
   /** Answers the file picker that an action opens. */
   async pick(action: () => Promise<unknown>, ...files: { name: string; buffer: Buffer }[]) {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), action()]);

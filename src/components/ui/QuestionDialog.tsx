@@ -9,25 +9,13 @@ export function QuestionDialog(): ReactNode {
   if (!question) {
     return null;
   }
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', answer } = question;
+  const { title, message, choices, insistent, answer } = question;
+  const buttons = choices.map(choice => (
+    <Button key={choice.label} {...choice} grow={1} onPress={() => answer(choice.label)} />
+  ));
   return (
-    <Dialog
-      key={title}
-      title={title}
-      message={message}
-      onClose={() => question.insistent || answer(false)}
-    >
-      <ButtonRow>
-        {cancelLabel !== null && (
-          <Button label={cancelLabel} grow={1} onPress={() => answer(false)} />
-        )}
-        <Button
-          label={confirmLabel}
-          kind={question.danger ? 'danger' : 'main'}
-          grow={1}
-          onPress={() => answer(true)}
-        />
-      </ButtonRow>
+    <Dialog key={title} title={title} message={message} onClose={() => insistent || answer(null)}>
+      {buttons.length === 2 ? <ButtonRow>{buttons}</ButtonRow> : buttons}
     </Dialog>
   );
 }

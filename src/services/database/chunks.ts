@@ -10,7 +10,7 @@ export interface Chunk {
 }
 
 /** Fletcher's two sums, over words: a quarter of a byte-wise CRC's steps, which Hermes interprets. */
-function checksumOf(frames: ArrayBuffer): number {
+export function checksumOf(frames: ArrayBuffer): number {
   const words = new Int32Array(frames);
   let sum = words.length;
   let sumOfSums = 0;
@@ -21,7 +21,7 @@ function checksumOf(frames: ArrayBuffer): number {
   return (sumOfSums >>> 12) * 2 ** 32 + (sum >>> 0);
 }
 
-function isWhole({ frames, checksum }: Chunk): boolean {
+export function isWhole({ frames, checksum }: Chunk): boolean {
   return frames?.byteLength % (4 * FRAME_SIZE) === 0 && checksumOf(frames) === checksum;
 }
 
@@ -50,13 +50,9 @@ export function fromChunks(chunks: Chunk[]): Float32Array {
   return data;
 }
 
-export function chunkStatements(
-  recordingId: string,
-  chunks: Chunk[],
-  table = 'chunks',
-): Statement[] {
+export function chunkStatements(recordingId: string, chunks: Chunk[]): Statement[] {
   return chunks.map(({ second, checksum, frames }) => ({
-    sql: `INSERT OR REPLACE INTO ${table} VALUES (?, ?, ?, ?)`,
+    sql: 'INSERT OR REPLACE INTO chunks VALUES (?, ?, ?, ?)',
     params: [recordingId, second, checksum, frames],
   }));
 }

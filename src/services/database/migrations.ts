@@ -59,13 +59,17 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     `CREATE INDEX recordingsByAssessment ON recordings (assessmentId)`,
     `CREATE INDEX recordingsCutShort ON recordings (id) WHERE status = 'capturing'`,
 
+    // No foreign key: a restore writes frames ahead of their rows, and lists them in `restoring`.
     `CREATE TABLE chunks (
-      recordingId TEXT NOT NULL REFERENCES recordings (id) ON DELETE CASCADE,
+      recordingId TEXT NOT NULL,
       second INTEGER NOT NULL,
       checksum INTEGER NOT NULL,
       frames BLOB NOT NULL,
       PRIMARY KEY (recordingId, second)
     )`,
+    `CREATE TRIGGER chunksGoWithRecording AFTER DELETE ON recordings
+      BEGIN DELETE FROM chunks WHERE recordingId = old.id; END`,
+    `CREATE TABLE restoring (recordingId TEXT PRIMARY KEY)`,
 
     `CREATE TABLE gradings (
       id TEXT PRIMARY KEY,

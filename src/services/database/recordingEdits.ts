@@ -17,6 +17,20 @@ export function deleteRecordings(db: Database, ids: string[]): Promise<void> {
   return db.erase(ids.map(recordings.remove));
 }
 
+/** Cuts every link between things that now belong to different subjects. */
+export function unlinkAcrossSubjects(): Statement[] {
+  const unlink = (table: string, link: string, target: string, also = ''): Statement => ({
+    sql: `UPDATE ${table} SET ${link} = NULL, ${also} updatedAt = ? WHERE ${link} IS NOT NULL
+          AND subjectId != (SELECT subjectId FROM ${target} WHERE id = ${table}.${link})`,
+    params: [Date.now()],
+  });
+  return [
+    unlink('recordings', 'assessmentId', 'assessments', 'step = NULL,'),
+    unlink('gradings', 'recordingId', 'recordings'),
+    unlink('gradings', 'assessmentId', 'assessments'),
+  ];
+}
+
 /**
  * An assessment moves too when all of its steps do; otherwise the steps leave it. Gradings stay with
  * the subject who was graded, and lose their link to whatever moved.
@@ -24,11 +38,6 @@ export function deleteRecordings(db: Database, ids: string[]): Promise<void> {
 export function moveRecordings(db: Database, ids: string[], subjectId: string): Promise<void> {
   const moved = JSON.stringify(ids);
   const now = Date.now();
-  const unlink = (table: string, link: string, target: string, also = ''): Statement => ({
-    sql: `UPDATE ${table} SET ${link} = NULL, ${also} updatedAt = ? WHERE ${link} IS NOT NULL
-          AND subjectId != (SELECT subjectId FROM ${target} WHERE id = ${table}.${link})`,
-    params: [now],
-  });
   return db.write([
     {
       sql: `UPDATE recordings SET subjectId = ?, updatedAt = ? WHERE id IN ${ID_LIST}`,
@@ -40,9 +49,7 @@ export function moveRecordings(db: Database, ids: string[], subjectId: string): 
             (SELECT 1 FROM recordings WHERE assessmentId = assessments.id AND subjectId != ?)`,
       params: [subjectId, now, moved, subjectId],
     },
-    unlink('recordings', 'assessmentId', 'assessments', 'step = NULL,'),
-    unlink('gradings', 'recordingId', 'recordings'),
-    unlink('gradings', 'assessmentId', 'assessments'),
+    ...unlinkAcrossSubjects(),
   ]);
 }
 

@@ -90,3 +90,8 @@ export async function listTaskLabels(db: Database): Promise<(string | null)[]> {
   );
   return rows.map(row => row.taskLabel);
 }
+
+export async function countChangedSince(db: Database, time: number): Promise<number> {
+  const sql = 'SELECT count(*) AS count FROM recordings WHERE updatedAt > ?';
+  return (await db.select<{ count: number }>(sql, [time]))[0].count;
+}

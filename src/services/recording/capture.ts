@@ -57,9 +57,7 @@ export function createCapture(
   function statementsUpTo(changes: TakeFacts & Partial<Recording>): Statement[] {
     const unstored = data.subarray(storedCount * FRAME_SIZE, changes.frameCount * FRAME_SIZE);
     return [
-      storedCount === 0
-        ? recordings.save({ ...draft, ...changes })
-        : recordings.update(draft.id, changes),
+      recordings.save({ ...draft, ...changes }),
       ...chunkStatements(draft.id, toChunks(unstored)),
     ];
   }
