@@ -42,3 +42,9 @@ export function signedText(change: number, decimals = 2): string {
   const size = Math.abs(change).toFixed(decimals);
   return Number(size) === 0 ? size : `${change > 0 ? '+' : '−'}${size}`;
 }
+
+/** A line of a table, as it is read. */
+export interface FigureRow {
+  label: string;
+  cells: string[];
+}

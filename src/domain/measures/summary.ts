@@ -53,6 +53,10 @@ export function readLocation(
   return { tMs, values, statistics };
 }
 
+export function statistic(summary: LocationSummary, key: keyof Statistics): Figure {
+  return typeof summary === 'string' ? summary : summary[key];
+}
+
 export function summariseLocation(tracked: Tracked, index: number): LocationSummary {
   return whyUnreadable(tracked, index) ?? readLocation(tracked, index).statistics;
 }

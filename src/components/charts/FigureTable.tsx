@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { space, type Colour } from '../../config/theme';
+import { SIDES, SIDE_NAMES } from '../../domain/locations';
+import type { FigureRow } from '../../domain/measures/figure';
+import { Text } from '../ui/Text';
+
+export interface Column {
+  name: string;
+  colour?: Colour;
+}
+
+interface Props {
+  label: string;
+  columns: readonly Column[];
+  rows: readonly FigureRow[];
+}
+
+export const SIDE_COLUMNS: Column[] = SIDES.map(side => ({ name: SIDE_NAMES[side], colour: side }));
+
+/** A figure, or in smaller type the reason that there is none. */
+export function FigureCell({
+  text,
+  width,
+  role,
+}: {
+  text: string;
+  width: number;
+  role?: 'cell';
+}): ReactNode {
+  return /\d/.test(text) ? (
+    <Text role={role} variant="label" tabular style={[styles.cell, { minWidth: width }]}>
+      {text}
+    </Text>
+  ) : (
+    <Text
+      role={role}
+      variant="caption"
+      colour="secondary"
+      style={[styles.cell, { minWidth: width, flexShrink: 1 }]}
+    >
+      {text.replace(/ (?=\S+$)/, '\n')}
+    </Text>
+  );
+}
+
+/** Grows with the text, as far as this many columns fit across a card. */
+export function useColumnWidth(count: number): number {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.min((count > 2 ? 56 : 72) * fontScale, (width - 4 * space.gutter) / count);
+}
+
+export function FigureTable({ label, columns, rows }: Props): ReactNode {
+  const width = useColumnWidth(columns.length);
+  return (
+    <View role="table" aria-label={label} style={styles.table}>
+      <View role="row" style={styles.row}>
+        <Text role="columnheader" variant="caption" colour="secondary">
+          {label}
+        </Text>
+        <View style={styles.cells}>
+          {columns.map(({ name, colour = 'secondary' }) => (
+            <Text
+              key={name}
+              role="columnheader"
+              variant="caption"
+              colour={colour}
+              style={[styles.cell, { minWidth: width }]}
+            >
+              {name}
+            </Text>
+          ))}
+        </View>
+      </View>
+      {rows.map(row => (
+        <View
+          key={row.label}
+          accessible
+          role="row"
+          aria-label={`${row.label}: ${row.cells.map((cell, at) => `${columns[at].name} ${cell}`).join(', ')}`}
+          style={styles.row}
+        >
+          <Text role="rowheader" variant="small">
+            {row.label}
+          </Text>
+          <View style={styles.cells}>
+            {row.cells.map((cell, at) => (
+              <FigureCell key={at} role="cell" text={cell} width={width} />
+            ))}
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { gap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  cells: { maxWidth: '100%', marginLeft: 'auto', flexDirection: 'row', alignItems: 'center' },
+  cell: { flexShrink: 0, paddingLeft: space.xs, textAlign: 'right' },
+});

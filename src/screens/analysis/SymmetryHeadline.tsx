@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { HeadlineCard } from '../../components/ui/HeadlineCard';
+import { layout } from '../../components/ui/layout';
+import { Text } from '../../components/ui/Text';
+import { space } from '../../config/theme';
+import { figureText, type Figure } from '../../domain/measures/figure';
+import type { SiteSummary } from '../../domain/measures/ranking';
+
+function remarkOn({ site, balance, weakerSide }: SiteSummary): string {
+  if (typeof balance === 'number') {
+    return weakerSide ? `The ${weakerSide} side moves less` : 'Neither side clearly moves less';
+  }
+  if (site.pair?.kind !== 'expression') {
+    return site.pair
+      ? 'A sideways glance is “inward” for one eye only'
+      : 'This location has no left and right';
+  }
+  if (balance === 'coupled') {
+    return 'It tends to report both alike, and may hide a weak side';
+  }
+  return balance === 'tooLittleMovement'
+    ? 'Balance needs both rest and movement'
+    : 'Both sides are needed';
+}
+
+function Measure({ name, figure }: { name: string; figure: Figure }): ReactNode {
+  const isNumber = typeof figure === 'number';
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${name}: ${figureText(figure)}`}
+      style={styles.measure}
+    >
+      <Text variant="label" colour="ink">
+        {name}
+      </Text>
+      <View style={layout.row}>
+        <Text
+          variant={isNumber ? 'figure' : 'strong'}
+          colour="ink"
+          tabular
+          style={!isNumber && styles.reason}
+        >
+          {figureText(figure)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function SymmetryHeadline({ summary }: { summary: SiteSummary }): ReactNode {
+  return (
+    <HeadlineCard>
+      <View style={styles.measures}>
+        <Measure name="Movement balance" figure={summary.balance} />
+        <Measure name="Symmetry index" figure={summary.symmetryIndex} />
+      </View>
+      <Text variant="small" colour="ink">
+        {remarkOn(summary)}
+      </Text>
+    </HeadlineCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  measures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  measure: { flexGrow: 1, maxWidth: '100%' },
+  // With no width of its own, a reason wraps under its name rather than widen the column.
+  reason: { width: 0, flexGrow: 1, paddingVertical: space.sm },
+});
