@@ -23,6 +23,7 @@ module.exports = {
     'import/no-restricted-paths': ['error', { zones }],
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'no-bitwise': 'off',
+    'react/no-unstable-nested-components': ['warn', { allowAsProps: true }],
     'react-native/no-inline-styles': 'off',
   },
   overrides: [

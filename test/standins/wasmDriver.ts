@@ -1,40 +1,45 @@
-import type { Database as Connection } from '@sqlite.org/sqlite-wasm';
-import type { SqlDriver, SqlRow, SqlValue } from '../../src/services/database/sqlDriver';
+import type { Database as Connection, PreparedStatement } from '@sqlite.org/sqlite-wasm';
+import type { SqlDriver, SqlRow, SqlValue, Statement } from '../../src/services/database/sqlDriver';
+
+function rowsOf(statement: PreparedStatement, params: SqlValue[] = []): SqlRow[] {
+  if (params.length > 0) {
+    statement.bind(params);
+  }
+  const rows: SqlRow[] = [];
+  const names = statement.columnCount > 0 ? statement.getColumnNames() : [];
+  while (statement.step()) {
+    const row: SqlRow = {};
+    names.forEach((name, at) => {
+      const value = statement.get(at);
+      row[name] = (value instanceof Uint8Array ? value.buffer : value) as SqlValue;
+    });
+    rows.push(row);
+  }
+  statement.reset();
+  return rows;
+}
 
 /** SQLite's WebAssembly build, in memory for tests and on OPFS in the browser. */
 export function wasmDriver(connection: Connection): SqlDriver {
-  function run(sql: string, params: SqlValue[] = []): SqlRow[] {
-    const statement = connection.prepare(sql);
+  function run(statements: Statement[]): SqlRow[] {
+    const prepared: Record<string, PreparedStatement> = {};
     try {
-      if (params.length > 0) {
-        statement.bind(params);
-      }
-      const rows: SqlRow[] = [];
-      const names = statement.columnCount > 0 ? statement.getColumnNames() : [];
-      while (statement.step()) {
-        const row: SqlRow = {};
-        names.forEach((name, at) => {
-          const value = statement.get(at);
-          row[name] = (value instanceof Uint8Array ? value.buffer : value) as SqlValue;
-        });
-        rows.push(row);
-      }
-      return rows;
+      return statements.flatMap(({ sql, params }) =>
+        rowsOf((prepared[sql] ??= connection.prepare(sql)), params),
+      );
     } finally {
-      statement.finalize();
+      Object.values(prepared).forEach(statement => statement.finalize());
     }
   }
 
   return {
-    query: async (sql, params) => run(sql, params),
+    query: async (sql, params) => run([{ sql, params }]),
     async batch(statements) {
-      run('BEGIN');
       try {
-        statements.forEach(({ sql, params }) => run(sql, params));
-        run('COMMIT');
+        run([{ sql: 'BEGIN' }, ...statements, { sql: 'COMMIT' }]);
       } catch (cause) {
         try {
-          run('ROLLBACK');
+          run([{ sql: 'ROLLBACK' }]);
         } catch {
           // A full disk has rolled it back already.
         }
