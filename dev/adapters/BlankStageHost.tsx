@@ -12,7 +12,7 @@ export function BlankStageHost({ ref, onMessage }: StageHostProps): ReactNode {
     post(text) {
       const message: ToStage = JSON.parse(text);
       if (message.type === 'pose') {
-        answer({ type: 'drawn', serial: message.serial });
+        answer({ type: 'drawn', poseCount: 1 });
       }
     },
   }));

@@ -1,4 +1,5 @@
 import type { Region, Side } from '../domain/locations';
+import type { Orbit } from '../domain/orbit';
 import type { Facing, MaskSettings } from './model/mask';
 
 /** Points at the top and bottom of the picture that controls cover. */
@@ -23,11 +24,9 @@ export interface StageLook extends Pick<
 
 export interface PoseMessage {
   type: 'pose';
-  serial: number;
   /** A frame's channels, in thousandths. */
   channels: number[];
-  /** Yaw and pitch in degrees, then zoom. */
-  orbit: [number, number, number];
+  orbit: Orbit;
 }
 
 export type ToStage = { type: 'look'; look: StageLook } | PoseMessage;
@@ -35,8 +34,8 @@ export type ToStage = { type: 'look'; look: StageLook } | PoseMessage;
 export type FromStage =
   /** The page has loaded and knows nothing yet. */
   | { type: 'ready' }
-  /** The picture now shows the pose with this serial number. */
-  | { type: 'drawn'; serial: number }
+  /** The picture now shows the latest of the poses, of which so many came since it last said so. */
+  | { type: 'drawn'; poseCount: number }
   /** The GL context has gone, and only a new page is sure to get another. */
   | { type: 'lost' }
   /** There is no WebGL 2, or a file could not be read. */

@@ -1,0 +1,104 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../config/theme';
+import type { Region } from '../../domain/locations';
+import { HIDDEN_SIDE, MIRROR_MODE_NAMES } from '../../domain/mirror';
+import type { Orbit } from '../../domain/orbit';
+import { useCell } from '../../hooks/useCell';
+import { useServices } from '../../hooks/useServices';
+import { useStageLink } from '../../hooks/useStageLink';
+import type { StageHostHandle } from '../../services/services';
+import type { FrameFeed } from '../../services/tracking/faceTracker';
+import { useAppSelector } from '../../store/hooks';
+import type { Facing, MirrorMode } from '../../types/model/mask';
+import type { StageInsets, StageLook } from '../../types/stage';
+import type { Cell } from '../../utils/cell';
+import { Badge } from '../ui/Badge';
+import { layout } from '../ui/layout';
+import { SideLabels } from './SideLabels';
+import { StageCover } from './StageCover';
+import { StageFailure } from './StageFailure';
+
+interface Props extends Partial<Pick<StageLook, 'headStill' | 'heatFrom' | 'insets'>> {
+  feed: FrameFeed;
+  facing: Facing;
+  /** In place of the saved setting, so "off" draws raw values. */
+  mirrorMode?: MirrorMode;
+  /** In place of the saved setting. */
+  highlightedRegions?: readonly Region[];
+  orbit?: Cell<Orbit>;
+}
+
+const NO_INSETS: StageInsets = { top: 0, bottom: 0 };
+
+const DESCRIPTIONS: Record<Facing, string> = {
+  mirror: '3D mask, as in a mirror',
+  viewer: '3D mask, facing you',
+};
+
+/** The mask with the saved settings, its side labels and its mirror badge. It fills its parent. */
+export function MaskView(props: Props): ReactNode {
+  const { StageHost } = useServices();
+  const saved = useAppSelector(state => state.mask);
+  const { feed, facing, orbit, insets = NO_INSETS, mirrorMode = saved.mirrorMode } = props;
+  const host = useRef<StageHostHandle>(null);
+  const link = useStageLink(host, feed, orbit);
+  const status = useCell(link.status);
+  const pageNumber = useCell(link.pageNumber);
+
+  // The link passes a look on only if it differs from the last.
+  useEffect(() => {
+    const look: StageLook = {
+      style: saved.style,
+      avatarId: saved.avatarId,
+      skinTint: saved.skinTint,
+      eyeColour: saved.eyeColour,
+      backgroundId: saved.backgroundId,
+      highlightedRegions: props.highlightedRegions ?? saved.highlightedRegions,
+      hiddenSide: HIDDEN_SIDE[mirrorMode] ?? null,
+      headStill: props.headStill ?? false,
+      heatFrom: props.heatFrom ?? null,
+      facing,
+      insets,
+    };
+    link.setLook(look, mirrorMode);
+  });
+
+  if (status === 'failed') {
+    return <StageFailure insets={insets} onRetry={link.restart} />;
+  }
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
+      <View
+        accessible
+        role="img"
+        aria-label={DESCRIPTIONS[facing]}
+        aria-busy={status === 'loading'}
+        style={layout.fill}
+      >
+        <View aria-hidden style={layout.fill}>
+          <StageHost key={pageNumber} ref={host} onMessage={link.onMessage} onGone={link.onGone} />
+          <StageCover
+            backgroundId={saved.backgroundId}
+            insets={insets}
+            shown={status === 'loading'}
+          />
+        </View>
+      </View>
+      <SideLabels facing={facing} insets={insets} orbit={orbit} />
+      {mirrorMode !== 'off' && (
+        <Badge
+          glass
+          icon="flip-horizontal"
+          label={`Mirror: ${MIRROR_MODE_NAMES[mirrorMode]}`}
+          style={[styles.badge, { top: insets.top + space.xs }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
+  badge: { position: 'absolute' },
+});
