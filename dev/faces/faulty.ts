@@ -1,4 +1,5 @@
 import type { Interruption } from '../../src/types/model/recording';
+import { livelyFace } from '../../test/standins/livelyFace';
 import { scriptedTracker } from '../../test/standins/scriptedTracker';
 import type { Face, FaceContext } from '../face';
 
@@ -8,7 +9,7 @@ import type { Face, FaceContext } from '../face';
  */
 export default ({ speed }: FaceContext): Face => {
   let fault: Interruption | undefined;
-  const tracker = scriptedTracker(tMs => ({ mouthSmileLeft: (tMs % 1000) / 1000 }), {
+  const tracker = scriptedTracker(livelyFace(), {
     speed,
     permission: async () => (fault === 'permission' ? 'denied' : 'granted'),
   });

@@ -15,6 +15,8 @@ interface Props {
   /** How far an arrow key moves it; one step, or a hundredth, when left out. */
   keyStep?: number;
   colour?: Colour;
+  /** Draws nothing and fills its box, to lie over a picture of its value. */
+  bare?: boolean;
   onChange(value: number): void;
   onStart?(): void;
   style?: StyleProp<ViewStyle>;
@@ -27,6 +29,8 @@ interface KeyEvent {
 
 export function Slider(props: Props): ReactNode {
   const { value, min, max, step, keyStep = step ?? (max - min) / 100, onChange } = props;
+
+  const tint = (colour: Colour): string => (props.bare ? 'transparent' : palette[colour]);
 
   function onKeyDown(event: KeyEvent): void {
     const target = {
@@ -61,13 +65,13 @@ export function Slider(props: Props): ReactNode {
         step={step}
         onValueChange={onChange}
         onSlidingStart={props.onStart}
-        minimumTrackTintColor={palette[props.colour ?? 'accent']}
-        maximumTrackTintColor={palette.track}
-        thumbTintColor={palette.text}
-        style={styles.slider}
+        minimumTrackTintColor={tint(props.colour ?? 'accent')}
+        maximumTrackTintColor={tint('track')}
+        thumbTintColor={tint('text')}
+        style={props.bare ? styles.bare : styles.slider}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ slider: { height: size.touch } });
+const styles = StyleSheet.create({ slider: { height: size.touch }, bare: { height: '100%' } });
