@@ -1,0 +1,4 @@
+import { uncheckedCamera } from '../uncheckedCamera';
+
+/** Passes the side check. */
+export default uncheckedCamera({});
