@@ -52,7 +52,15 @@ export function cuedStep<Step extends string>(step: Step, pace: Pace): CuedStep<
   return { step, introMs, cues, durationMs: startOf(repetitions) };
 }
 
-const PACE: Pace = { introMs: 3400, leadMs: 1000, repetitions: 3, holdMs: 2000, restMs: 1800 };
+export const REPETITIONS = 3;
+
+const PACE: Pace = {
+  introMs: 3400,
+  leadMs: 1000,
+  repetitions: REPETITIONS,
+  holdMs: 2000,
+  restMs: 1800,
+};
 
 export const PROTOCOL: readonly CuedStep[] = [
   { step: 'rest', introMs: 2600, cues: [], durationMs: 3000 },

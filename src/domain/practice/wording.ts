@@ -1,6 +1,8 @@
 import type { Exercise, PractisedMovement } from '../../types/model/practice';
 import { countOf } from '../../utils/format';
 import { CALLS } from '../assessment/protocol';
+import type { ExpressionResult } from '../assessment/results';
+import { WITHHELD_WORDS, percentText } from '../assessment/wording';
 import type { Expression } from '../expressions';
 import type { Hint, Verdict } from './coach';
 import { minutesOf } from './routine';
@@ -34,4 +36,16 @@ export function describePractised({ repetitions, gentle }: PractisedMovement): s
   return gentle === 0
     ? times
     : `${times}, ${gentle === repetitions ? 'gently' : `${gentle} gently`}`;
+}
+
+export function describeLatest({ expression, excursion, size, ratio }: ExpressionResult): string {
+  const puckered = expression === 'pucker';
+  if (typeof (puckered ? size : excursion.left) !== 'number') {
+    return 'Last time could not be measured.';
+  }
+  const moved = puckered
+    ? percentText(size)
+    : `left ${percentText(excursion.left)}, right ${percentText(excursion.right)}`;
+  const doubt = ratio === 'coupled' ? `, but ${WITHHELD_WORDS.coupled}` : '';
+  return `Last time: ${moved} of a full movement${doubt}.`;
 }
