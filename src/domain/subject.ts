@@ -11,7 +11,7 @@ export const AFFECTED_SIDE_PHRASES: Record<AffectedSide, string> = {
 
 export const MAX_CODE_LENGTH = 40;
 
-const subjectCode = z
+export const subjectCode = z
   .string()
   .trim()
   .min(1, 'Enter a code, such as P-001')
