@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { CaptureGate } from '../../components/capture/CaptureGate';
+import { FaceHint } from '../../components/capture/FaceHint';
+import { CueWords } from '../../components/guide/CueWords';
+import { StepTrack } from '../../components/guide/StepTrack';
+import { VoiceButton } from '../../components/guide/VoiceButton';
+import { MaskView } from '../../components/mask/MaskView';
+import { Button, ButtonRow } from '../../components/ui/Button';
+import { Header } from '../../components/ui/Header';
+import { PictureScreen } from '../../components/ui/PictureScreen';
+import type { Region } from '../../domain/locations';
+import { MIRRORING, MOVEMENT_NAMES, REGIONS_IN_USE } from '../../domain/practice/routine';
+import { useGuide } from '../../hooks/useGuide';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useAppSelector } from '../../store/hooks';
+import type { Exercise } from '../../types/model/practice';
+import type { Subject } from '../../types/model/subject';
+import { Finished } from './Finished';
+import { RunningExercise } from './RunningExercise';
+import { usePracticeRun } from './usePracticeRun';
+import { Waiting } from './Waiting';
+
+const NO_REGIONS: Region[] = [];
+
+interface Props {
+  subject: Subject;
+  exercises: Exercise[];
+  startAtOnce: boolean;
+}
+
+export function Practising({ subject, exercises, startAtOnce }: Props): ReactNode {
+  const guide = useGuide();
+  const run = usePracticeRun(subject.id, exercises, startAtOnce);
+  const mirrored = useAppSelector(state => state.practice.mirrored);
+  const exercise = run.mode === 'running' || run.mode === 'paused' ? exercises[run.at] : null;
+  useKeepAwake(run.mode === 'running');
+
+  if (run.mode === 'finished') {
+    return <Finished subjectId={subject.id} run={run} />;
+  }
+  return (
+    <PictureScreen
+      picture={insets => (
+        <MaskView
+          feed={guide.maskFeed}
+          facing="mirror"
+          mirrorMode={mirrored ? MIRRORING[subject.affectedSide] : 'off'}
+          highlightedRegions={exercise ? REGIONS_IN_USE[exercise.expression] : NO_REGIONS}
+          insets={insets}
+        />
+      )}
+      top={
+        <>
+          <Header
+            glass
+            leading="close"
+            title={exercise ? MOVEMENT_NAMES[exercise.expression] : 'Practice'}
+            actions={<VoiceButton />}
+          />
+          {exercise && (
+            <StepTrack guide={guide} at={run.at} passed={exercises.map((_, at) => at < run.at)} />
+          )}
+        </>
+      }
+      middle={<FaceHint />}
+    >
+      {exercise ? (
+        <CaptureGate subjectId={subject.id}>
+          {run.mode === 'running' ? (
+            <RunningExercise
+              key={run.at}
+              exercise={exercise}
+              affectedSide={subject.affectedSide}
+              guide={guide}
+              run={run}
+            />
+          ) : (
+            <>
+              <CueWords call="Paused" detail="Take as long as you like." />
+              <ButtonRow>
+                <Button label="Finish" grow={1} onPress={run.finish} />
+                <Button kind="main" label="Continue" grow={3} onPress={run.start} />
+              </ButtonRow>
+            </>
+          )}
+        </CaptureGate>
+      ) : (
+        <Waiting subjectId={subject.id} exercises={exercises} onStart={run.start} />
+      )}
+    </PictureScreen>
+  );
+}
