@@ -28,6 +28,7 @@ const NAMES_FRAME = /^frame(index|idx|number|no|id)?$/;
 /** `H:MM:SS:FF.sss`, or a time of day with or without its date. */
 const TIME_OF_DAY =
   /(?:^|[\sT])(\d+):(\d\d?):(\d\d?(?:[.,]\d+)?)(?::(\d\d?(?:[.,]\d+)?))?(?:$|[\sZ+-])/;
+const THOUSANDS = /^[1-9]\d{0,2}\W+\d{3}$/;
 /** Live Link Face counts sixtieths at every frame rate. */
 const TIMECODE_BASE = 60;
 /** Face trackers run at 4 to 330 Hz. Units differ a thousandfold, so at most one of them fits. */
@@ -43,7 +44,15 @@ function timeOfDayMs(cell: string): number {
 }
 
 function scaled(at: number, msPerCount: number, remark?: string): Clock {
-  return { at, msOf: cell => numberIn(cell) * msPerCount, remark };
+  let last = 0;
+  function msOf(cell: string): number {
+    const plain = numberIn(cell);
+    // "1,017" is a thousand and more after 1000, but little over one after 1.
+    const grouped = last > 100 && THOUSANDS.test(cell) ? +cell.replace(/\D/g, '') : plain;
+    last = Math.abs(plain - last) <= Math.abs(grouped - last) ? plain : grouped;
+    return last * msPerCount;
+  }
+  return { at, msOf, remark };
 }
 
 function onlyLikelyUnit(cells: string[]): TimeUnit | undefined {

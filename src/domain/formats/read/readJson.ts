@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { DecodeUTF8 } from 'fflate';
 import { z } from 'zod';
 import { ANGLE_KEYS, CHANNEL_KEYS, FRAME_SIZE, TRACKED } from '../../frame';
@@ -14,6 +15,11 @@ import { Timeline } from './timeline';
 const BYTES_A_STEP = 128 * 1024;
 const FRAMES_A_STEP = 500;
 
+const isoTime = z
+  .string()
+  .transform(text => parseISO(text).getTime())
+  .pipe(z.number('This is not a date and time.'));
+
 const fileSchema = z.object({
   format: z.literal(JSON_FORMAT, 'This is not a recording exported by Mimetry.'),
   version: z.number().max(JSON_VERSION, 'A newer Mimetry wrote this file. Update the app.'),
@@ -21,7 +27,7 @@ const fileSchema = z.object({
     .object({
       subjectCode: subjectCode.optional(),
       taskLabel: recordingForm.shape.taskLabel.nullish(),
-      startedAt: z.iso.datetime({ offset: true }).transform(Date.parse).optional(),
+      startedAt: isoTime.optional(),
       sidesChecked: z.boolean().optional(),
     })
     .default({}),
@@ -58,7 +64,8 @@ function* parse(bytes: Uint8Array): Steps<unknown> {
   try {
     return JSON.parse(pieces.join('').trim());
   } catch (error) {
-    throw new ReadError(`The JSON is damaged or cut off (${(error as Error).message}).`);
+    const detail = (error as Error).message.replace(/\s+/g, ' ');
+    throw new ReadError(`The JSON is damaged or cut off (${detail}).`);
   }
 }
 

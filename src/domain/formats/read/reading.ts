@@ -45,7 +45,8 @@ export function rowError(row: number, reason: string): ReadError {
   return new ReadError(reason, { place: `row ${row}` });
 }
 
-/** A cell as an error message shows it. */
+/** A cell as an error message shows it. Beyond ASCII its encoding is unknown. */
 export function quoted(cell: string): string {
-  return `“${cell.length > 30 ? `${cell.slice(0, 30)}…` : cell}”`;
+  const shown = cell.slice(0, 30).replace(/[^ -~]+/g, '?');
+  return `“${shown}${cell.length > 30 ? '…' : ''}”`;
 }
