@@ -2,7 +2,6 @@
 import { copyFileSync, mkdirSync, readFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join, sep } from 'node:path';
 import { buildSync } from 'esbuild';
-import type { StageAsset } from '../src/types/stage';
 
 const root = join(__dirname, '..');
 const source = join(root, 'src/stage');
@@ -11,10 +10,10 @@ const output = join(root, 'build/stage');
 
 /** A page on file:// may run the scripts beside it but may not fetch, so each asset becomes one. */
 function writeAssetScript(path: string): void {
-  const detail: StageAsset = { path, base64: readFileSync(join(assets, path), 'base64') };
+  const event = `new CustomEvent('asset',{detail:'${readFileSync(join(assets, path), 'base64')}'})`;
   const file = join(output, 'assets', `${path}.js`);
   mkdirSync(dirname(file), { recursive: true });
-  writeFileSync(file, `dispatchEvent(new CustomEvent('asset',${JSON.stringify({ detail })}));\n`);
+  writeFileSync(file, `document.currentScript.dispatchEvent(${event});\n`);
 }
 
 rmSync(output, { recursive: true, force: true });

@@ -10,7 +10,7 @@ export const SKIN_TINTS = [
   { value: '#ecc6b0', label: 'Fair' },
   { value: '#dcae8e', label: 'Light' },
   { value: '#bd8c64', label: 'Medium' },
-  { value: '#94623f', label: 'Brown' },
+  { value: '#94623f', label: 'Dark' },
   { value: '#66422e', label: 'Deep' },
 ] as const;
 

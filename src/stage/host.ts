@@ -12,6 +12,17 @@ export function tellHost(message: FromStage): void {
 }
 
 export function listenToHost(listener: (message: ToStage) => void): void {
+  const receive = ({ source, data }: MessageEvent): void => {
+    // A web view's messages have no source. Browser extensions also post to every window.
+    if ((source ?? window.parent) === window.parent && typeof data === 'string') {
+      listener(JSON.parse(data));
+    }
+  };
   // Android's web view sends to the document and its event does not bubble, so it is captured.
-  window.addEventListener('message', event => listener(JSON.parse(event.data)), { capture: true });
+  window.addEventListener('message', receive, { capture: true });
+}
+
+export function reportFailure(cause: unknown): undefined {
+  console.error(cause);
+  tellHost({ type: 'failed' });
 }

@@ -40,9 +40,3 @@ export type FromStage =
   | { type: 'lost' }
   /** There is no WebGL 2, or a file could not be read. */
   | { type: 'failed' };
-
-/** What a script under stage/assets/ hands to the page, as the detail of an `asset` event. */
-export interface StageAsset {
-  path: string;
-  base64: string;
-}

@@ -14,6 +14,7 @@ interface Props {
   playback: Playback;
   /** A chart of the whole duration, which the playhead crosses. */
   children?: ReactNode;
+  caption?: ReactNode;
 }
 
 /** While playing, the figures move on in steps of this, and only the playhead follows each frame. */
@@ -50,7 +51,7 @@ function Playhead({ playback: { timeMs, durationMs } }: Props): ReactNode {
   );
 }
 
-export function Scrubber({ playback, children }: Props): ReactNode {
+export function Scrubber({ playback, children, caption }: Props): ReactNode {
   const { timeMs, durationMs } = playback;
   const stepMs = useCell(playback.playing) ? READOUT_STEP_MS : 1;
   const shownMs = useSyncExternalStore(
@@ -71,6 +72,7 @@ export function Scrubber({ playback, children }: Props): ReactNode {
         {children}
         <Playhead playback={playback} />
         <Slider
+          bare
           label="Position"
           value={shownMs}
           valueText={`${clockText(shownMs)} of ${clockText(durationMs)}`}
@@ -78,12 +80,15 @@ export function Scrubber({ playback, children }: Props): ReactNode {
           max={Math.max(1, durationMs)}
           onStart={playback.pause}
           onChange={scrubTo}
-          style={[StyleSheet.absoluteFill, { opacity: 0.02 }]}
+          style={StyleSheet.absoluteFill}
         />
       </View>
-      <View aria-hidden style={layout.spread}>
+      <View aria-hidden style={styles.times}>
         <Text variant="caption" colour="secondary" tabular>
           {clockText(shownMs)}
+        </Text>
+        <Text variant="caption" colour="secondary" centred style={layout.fill}>
+          {caption}
         </Text>
         <Text variant="caption" colour="secondary" tabular>
           {clockText(durationMs)}
@@ -95,5 +100,6 @@ export function Scrubber({ playback, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   scrubber: { gap: space.xs },
+  times: { flexDirection: 'row', gap: space.xs },
   chart: { minHeight: size.touch, paddingBottom: 6 },
 });

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { backgroundOf } from '../../config/mask';
+import { DRIVER } from '../../config/motion';
 import { useMotionMs } from '../../hooks/useMotionMs';
 import type { StageInsets } from '../../types/stage';
 import { Icon } from '../ui/Icon';
@@ -19,7 +20,7 @@ export function StageCover({ backgroundId, insets, shown }: Props): ReactNode {
     Animated.timing(opacity, {
       toValue: shown ? 1 : 0,
       duration: shown ? 0 : fadeMs,
-      useNativeDriver: Platform.OS !== 'web',
+      ...DRIVER,
     }).start();
   }, [opacity, shown, fadeMs]);
 

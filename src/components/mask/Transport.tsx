@@ -20,12 +20,14 @@ interface Props {
   take?: Take;
   /** A chart of the whole duration, to scrub over. */
   children?: ReactNode;
+  /** Words that say what the chart shows. */
+  caption?: ReactNode;
 }
 
 const STEP_MS = 1000 / 60;
 
 /** Play, pause, step, scrub and speed. */
-export function Transport({ playback, take, children }: Props): ReactNode {
+export function Transport({ playback, take, children, caption }: Props): ReactNode {
   const playing = useCell(playback.playing);
   const speed = useCell(playback.speed);
   useKeepAwake(playing);
@@ -42,7 +44,9 @@ export function Transport({ playback, take, children }: Props): ReactNode {
 
   return (
     <View style={[layout.card, styles.card]}>
-      <Scrubber playback={playback}>{children}</Scrubber>
+      <Scrubber playback={playback} caption={caption}>
+        {children}
+      </Scrubber>
       <View style={styles.controls}>
         <IconButton icon="step-backward" label="Previous frame" onPress={() => step(-1)} />
         <Press

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Sparkline } from '../../components/charts/Sparkline';
+import { MaskView } from '../../components/mask/MaskView';
+import { Transport } from '../../components/mask/Transport';
+import { recordingSubtitle, recordingTitle } from '../../components/recording/describe';
+import { RecordingFacts } from '../../components/recording/RecordingFacts';
+import { Header } from '../../components/ui/Header';
+import { IconButton } from '../../components/ui/IconButton';
+import { PictureScreen } from '../../components/ui/PictureScreen';
+import { siteForTask } from '../../domain/measures/sites';
+import { FRONT_VIEW } from '../../domain/orbit';
+import { restingValues } from '../../domain/restingValues';
+import { takeFacts } from '../../domain/take';
+import { useMotionMs } from '../../hooks/useMotionMs';
+import { usePlayback, useTakeFeed } from '../../hooks/usePlayback';
+import type { OpenedTake } from '../../services/database/takes';
+import type { RootStackParamList } from '../../types/navigation';
+import { createCell } from '../../utils/cell';
+import { ChartKey } from './ChartKey';
+import { GapSign } from './GapSign';
+import { HeatKey } from './HeatKey';
+import { NextSteps } from './NextSteps';
+import { OrbitArea } from './OrbitArea';
+import { OrbitButtons } from './OrbitButtons';
+import { ViewControls, type ViewOptions } from './ViewControls';
+
+type Props = OpenedTake & RootStackParamList['Replay'];
+
+const PLAIN_VIEW: ViewOptions = { headStill: false, heatMap: false, orbitButtons: false };
+
+export function Player({ recording, take, atMs, raw, fromGrading }: Props): ReactNode {
+  const { navigate } = useNavigation();
+  const mayMove = useMotionMs() > 0;
+  const { durationMs } = useMemo(() => takeFacts(take), [take]);
+  const playback = usePlayback(durationMs, {
+    startMs: atMs,
+    playing: mayMove && atMs === undefined,
+  });
+  const feed = useTakeFeed(playback, take);
+  const site = siteForTask(recording.taskLabel);
+  const [orbit] = useState(() => createCell(FRONT_VIEW));
+  const [options, setOptions] = useState(PLAIN_VIEW);
+  const heatFrom = useMemo(
+    () => (options.heatMap ? restingValues(take) : null),
+    [options.heatMap, take],
+  );
+
+  const openSettings = (): void =>
+    navigate('MaskSettings', { recordingId: recording.id, atMs: playback.timeMs.get() });
+
+  return (
+    <PictureScreen
+      picture={insets => (
+        <OrbitArea orbit={orbit}>
+          <MaskView
+            feed={feed}
+            facing="viewer"
+            mirrorMode={raw ? 'off' : undefined}
+            headStill={options.headStill}
+            heatFrom={heatFrom}
+            orbit={orbit}
+            insets={insets}
+          />
+        </OrbitArea>
+      )}
+      top={
+        <Header
+          glass
+          title={recordingTitle(recording)}
+          subtitle={recordingSubtitle(recording)}
+          actions={
+            <IconButton glass icon="drama-masks" label="Mask settings" onPress={openSettings} />
+          }
+        />
+      }
+      middle={
+        <>
+          <GapSign playback={playback} take={take} />
+          <ViewControls orbit={orbit} options={options} onChange={setOptions} />
+        </>
+      }
+    >
+      {options.heatMap && <HeatKey />}
+      {options.orbitButtons && <OrbitButtons orbit={orbit} />}
+      <Transport playback={playback} take={take} caption={<ChartKey site={site} />}>
+        <Sparkline take={take} indices={site.indices} />
+      </Transport>
+      <RecordingFacts recording={recording} take={take} />
+      <NextSteps recording={recording} offerGrading={!fromGrading} onEdit={playback.pause} />
+    </PictureScreen>
+  );
+}
