@@ -49,6 +49,7 @@ test.each<[string, () => string]>([
   ],
   ['times in seconds, by name', () => withTimes('time (seconds)', tMs => tMs / 1000)],
   ['times in seconds, by their steps', () => withTimes('timestamp', tMs => 1.7e9 + tMs / 1000)],
+  ['times with thousands marked', () => withTimes('tMs', tMs => `"${tMs.toLocaleString('en')}"`)],
   ['times in microseconds', () => withTimes('timestamp_us', tMs => tMs * 1000)],
   ['dates and times', () => withTimes('time', tMs => new Date(86399000 + tMs).toISOString())],
 ])('%s give the clean file’s take', (_, make) => {
