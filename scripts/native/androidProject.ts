@@ -43,6 +43,7 @@ function checkManifests(): void {
     application.allowBackup === 'false' && application.dataExtractionRules,
     'Backups must be off',
   );
+  assert(application.supportsRtl === 'false', 'A right-to-left layout would swap the side labels');
   const arcore = elements('main', 'meta-data').find(({ name }) => name === 'com.google.ar.core');
   assert(arcore?.value === 'optional', 'ARCore must be declared optional');
   for (const { name } of [application, ...elements('main', 'activity')]) {

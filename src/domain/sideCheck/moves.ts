@@ -32,7 +32,7 @@ export const MOVES: Record<Move, MoveFacts> = {
   },
   directions: {
     name: 'Mouth pulled left',
-    covers: 'sideways mouth and jaw movement',
+    covers: 'sideways mouth movement',
     instruction: 'Next, your mouth to your left.',
     call: 'Mouth to your left',
     release: 'Relax',
@@ -42,7 +42,7 @@ export const MOVES: Record<Move, MoveFacts> = {
   },
   angles: {
     name: 'Head turned left',
-    covers: 'the turn of the head and eyes',
+    covers: 'the direction of a turn',
     instruction: 'Next, a small turn to your left.',
     call: 'Turn to your left',
     release: 'Face the camera',

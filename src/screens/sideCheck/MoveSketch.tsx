@@ -11,7 +11,7 @@ const HEAD =
   'M0 -100C48 -100 76 -64 76 -12C76 52 40 104 0 104S-76 52 -76 -12C-76 -64 -48 -100 0 -100Z';
 const BROWS_AND_NOSE = 'M-44 -40q14 -8 28 -2M44 -40q-14 -8 -28 -2M-8 22q8 6 16 0';
 const ARROW = 'h-26m10 -10l-10 10l10 10';
-const openEye = (x: number): string => `M${x} -20a3 5 0 1 0 .1 0`;
+const openEye = (x: number): string => `M${x} -20a2 4 0 1 0 .1 0`;
 
 interface Props {
   /** Null for a face at rest. */
@@ -43,7 +43,7 @@ export function MoveSketch({ move, insets }: Props): ReactNode {
           >
             <Path d={HEAD} fill={palette.raised} stroke={strokeFor('angles')} />
             {move === 'angles' && <Path d={`M13 -124${ARROW}`} stroke={palette.left} />}
-            <G transform={`translate(${move === 'angles' ? -20 : 0} 0)`}>
+            <G transform={`translate(${move === 'angles' ? -17 : 0} 0)`}>
               <Path d={BROWS_AND_NOSE + openEye(30)} />
               <Path
                 d={move === 'pairs' ? 'M-44 -17q14 12 28 0' : openEye(-30)}

@@ -15,7 +15,7 @@ import { toast } from '../../utils/toast';
 import { FindingCard } from './FindingCard';
 
 const OWN_LEFT: Question = {
-  title: 'Was it your own left each time?',
+  title: 'Was it your own left?',
   message:
     'That is the side of your left hand. If so, Mimetry will correct the sides from now on, and in every recording already made with this camera. Files and reports already shared will need making again.',
   confirmLabel: 'Yes, my left',

@@ -60,12 +60,12 @@ export function SideCheckScreen(): ReactNode {
       ) : (
         <CaptureGate subjectId={null}>
           <Text variant="heading" level={2} centred>
-            Is your left really left?
+            Check left and right
           </Text>
           <Text variant="small" colour="secondary" centred>
             {doneCount > 0
               ? 'Face the camera in good light. Use your own left, and hold each movement until the next cue.'
-              : 'Someone who can move both sides of their face winks, pulls their mouth aside and turns, always to their own left. It takes under a minute, and nothing is recorded.'}
+              : 'This needs someone who can move both sides of their face. Follow the cues, always on your own left. It takes under a minute, and nothing is recorded.'}
           </Text>
           <Button kind="main" icon="swap-horizontal" label="Start the check" onPress={start} />
         </CaptureGate>

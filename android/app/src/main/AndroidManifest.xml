@@ -1,4 +1,5 @@
-<manifest xmlns:android="http://schemas.android.com/apk/res/android">
+<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
 
     <uses-permission android:name="android.permission.CAMERA" />
 
@@ -7,6 +8,7 @@
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
     <uses-feature android:name="android.hardware.camera.front" android:required="false" />
 
+    <!-- A right-to-left layout would swap the labels Left and Right beside the face. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -15,7 +17,8 @@
       android:dataExtractionRules="@xml/data_extraction_rules"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
-      android:supportsRtl="false">
+      android:supportsRtl="false"
+      tools:replace="android:allowBackup,android:supportsRtl">
       <meta-data android:name="com.google.ar.core" android:value="optional" />
       <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
       <activity
