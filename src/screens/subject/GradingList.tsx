@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Icon } from '../../components/ui/Icon';
+import { layout } from '../../components/ui/layout';
+import { List } from '../../components/ui/List';
+import { Loaded } from '../../components/ui/Loaded';
+import { Press } from '../../components/ui/Press';
+import { Text } from '../../components/ui/Text';
+import { space } from '../../config/theme';
+import { describeSum, formatScore } from '../../domain/sunnybrook/scores';
+import { useGradingsQuery } from '../../store/queries/gradings';
+import type { Grading } from '../../types/model/grading';
+import { formatDate } from '../../utils/format';
+
+function GradingRow({ grading }: { grading: Grading }): ReactNode {
+  const { id, subjectId, gradedAt, gradedSide, composite, rater, note } = grading;
+  const navigation = useNavigation();
+  const title = `${formatDate(gradedAt)} · ${gradedSide} side`;
+  const remarks = [rater, note].filter(Boolean).join(' · ');
+  return (
+    <Press
+      aria-label={`${title}. Composite ${formatScore(composite)}. ${describeSum(grading)}`}
+      onPress={() => navigation.navigate('Grading', { subjectId, gradingId: id })}
+      style={[layout.card, layout.row, styles.row]}
+    >
+      <View style={[layout.fill, styles.words]}>
+        <Text variant="strong">{title}</Text>
+        <Text variant="caption" colour="secondary">
+          {describeSum(grading)}
+        </Text>
+        {remarks !== '' && (
+          <Text variant="caption" colour="secondary" numberOfLines={2}>
+            {remarks}
+          </Text>
+        )}
+      </View>
+      <Text variant="title" tabular>
+        {formatScore(composite)}
+      </Text>
+      <Icon name="chevron-right" colour="secondary" />
+    </Press>
+  );
+}
+
+export function GradingList({ subjectId }: { subjectId: string }): ReactNode {
+  const query = useGradingsQuery(subjectId);
+  return (
+    <Loaded query={query}>
+      {gradings => (
+        <List
+          data={[...gradings].reverse()}
+          renderItem={({ item }) => <GradingRow grading={item} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon="clipboard-check-outline"
+              title="No gradings yet"
+              message="Score the face on the Sunnybrook form, in person or from a recording."
+            />
+          }
+        />
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { padding: space.lg, paddingRight: space.sm },
+  words: { gap: space.xs },
+});

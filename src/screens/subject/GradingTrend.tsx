@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TrendChart } from '../../components/charts/TrendChart';
+import { Badge } from '../../components/ui/Badge';
+import { Card } from '../../components/ui/Card';
+import { layout } from '../../components/ui/layout';
+import { Select } from '../../components/ui/Select';
+import { Text } from '../../components/ui/Text';
+import { space } from '../../config/theme';
+import { signedText } from '../../domain/measures/figure';
+import { datesOf, eventMarks, gradingSeries } from '../../domain/progress/trends';
+import { SECTIONS, SECTION_KEYS } from '../../domain/sunnybrook/form';
+import { describeSum, formatScore } from '../../domain/sunnybrook/scores';
+import type { SubjectEvent } from '../../types/model/event';
+import type { Grading } from '../../types/model/grading';
+import { formatDate } from '../../utils/format';
+
+const TOTALS = [
+  { value: 'composite', label: 'Sunnybrook composite', range: [0, 100] } as const,
+  ...SECTION_KEYS.map(section => ({
+    value: `${section}Total` as const,
+    label: `${SECTIONS[section].name} total (${section === 'voluntary' ? 'higher' : 'lower'} is better)`,
+    range: SECTIONS[section].range,
+  })),
+];
+
+export function GradingTrend({
+  gradings,
+  events,
+}: {
+  gradings: Grading[];
+  events: SubjectEvent[];
+}): ReactNode {
+  const [total, setTotal] = useState(TOTALS[0].value);
+  const { label, range } = TOTALS.find(({ value }) => value === total)!;
+  const series = gradingSeries(gradings, total);
+  const latest = gradings[gradings.length - 1];
+  const first = gradings.find(({ gradedSide }) => gradedSide === latest.gradedSide)!;
+  const change = `${signedText(latest[total] - first[total], 0)} since ${formatDate(first.gradedAt)}`;
+  return (
+    <Card style={styles.card}>
+      <View>
+        <Select<typeof total>
+          label="Sunnybrook total"
+          options={TOTALS}
+          value={total}
+          onChoose={setTotal}
+        >
+          <Text variant="small" colour="secondary" style={layout.shrink}>
+            {label}
+          </Text>
+        </Select>
+        <View style={layout.spread}>
+          <Text variant="figure" tabular>
+            {formatScore(latest[total])}
+            <Text variant="small" colour="secondary">{` ${latest.gradedSide} side`}</Text>
+          </Text>
+          <Badge label={first === latest ? formatDate(latest.gradedAt) : change} />
+        </View>
+      </View>
+      <Text variant="caption" colour="secondary">
+        {describeSum(latest)}
+      </Text>
+      {gradings.length > 1 && (
+        <TrendChart
+          label={label}
+          series={series}
+          domain={range}
+          events={eventMarks(events, datesOf(series))}
+          format={formatScore}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingTop: space.xs } });

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Loaded } from '../../components/ui/Loaded';
+import { Text } from '../../components/ui/Text';
+import { useCanTrack } from '../../hooks/useCanTrack';
+import { useHistoryQuery } from '../../store/queries/history';
+import type { Subject } from '../../types/model/subject';
+import { DiaryLink } from './DiaryLink';
+import { EventList } from './EventList';
+import { GradingTrend } from './GradingTrend';
+import { LatestVisit } from './LatestVisit';
+import { MovementTrend } from './MovementTrend';
+import { ReviewButtons } from './ReviewButtons';
+import { UnfinishedVisit } from './UnfinishedVisit';
+import { VisitList } from './VisitList';
+
+export function Progress({ subject }: { subject: Subject }): ReactNode {
+  const query = useHistoryQuery(subject.id);
+  const canTrack = useCanTrack();
+  const firstStep = canTrack
+    ? 'A guided assessment takes a minute and a half. Its results and your gradings are charted here.'
+    : 'This device cannot track facial movement, but your gradings are charted here.';
+  return (
+    <Loaded query={query}>
+      {({ visits, gradings, events }) => {
+        const latest = visits.at(-1);
+        return (
+          <>
+            {subject.conditionNote !== null && (
+              <Text variant="small" colour="secondary" numberOfLines={3}>
+                {subject.conditionNote}
+              </Text>
+            )}
+            {canTrack && latest?.finishedAt === null && <UnfinishedVisit visit={latest} />}
+            {gradings.length > 0 && <GradingTrend gradings={gradings} events={events} />}
+            {latest && <LatestVisit visit={latest} />}
+            {latest || gradings.length > 0 ? (
+              <ReviewButtons subject={subject} />
+            ) : (
+              <EmptyState icon="chart-timeline-variant" title="No visits yet" message={firstStep} />
+            )}
+            {visits.length > 1 && <MovementTrend subject={subject} events={events} />}
+            {latest && <VisitList visits={visits} gradings={gradings} canTrack={canTrack} />}
+            <DiaryLink subjectId={subject.id} />
+            <EventList subjectId={subject.id} events={events} />
+          </>
+        );
+      }}
+    </Loaded>
+  );
+}
