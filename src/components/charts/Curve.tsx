@@ -21,21 +21,16 @@ export function strokeStyle({
     strokeWidth: faint ? 5 : 2,
     strokeOpacity: faint ? 0.45 : 1,
     strokeLinejoin: 'round',
-    // A round cap also makes a dot of a lone frame between two gaps.
-    strokeLinecap: faint ? 'butt' : 'round',
   };
 }
 
 /** One line, inside an `Svg`. */
 export function Curve({ area, points, stroke }: Props): ReactNode {
+  // Round caps make a dot of a lone frame between two gaps, but also close up the dashes.
+  const isBreak = (at: number): boolean => typeof points[at]?.y !== 'number';
+  const hasLoneFrame = points.some((_, at) => isBreak(at - 1) && isBreak(at + 1));
+  const data = { ...strokeStyle(stroke), strokeLinecap: hasLoneFrame ? 'round' : 'butt' };
   return (
-    points.length > 1 && (
-      <VictoryLine
-        standalone={false}
-        {...area}
-        data={points}
-        style={{ data: strokeStyle(stroke) }}
-      />
-    )
+    points.length > 1 && <VictoryLine standalone={false} {...area} data={points} style={{ data }} />
   );
 }

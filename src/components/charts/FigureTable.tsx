@@ -3,6 +3,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { space, type Colour } from '../../config/theme';
 import { SIDES, SIDE_NAMES } from '../../domain/locations';
 import type { FigureRow } from '../../domain/measures/figure';
+import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 
 export interface Column {
@@ -55,7 +56,7 @@ export function FigureTable({ label, columns, rows }: Props): ReactNode {
   return (
     <View role="table" aria-label={label} style={styles.table}>
       <View role="row" style={styles.row}>
-        <Text role="columnheader" variant="caption" colour="secondary">
+        <Text role="columnheader" variant="caption" colour="secondary" style={layout.shrink}>
           {label}
         </Text>
         <View style={styles.cells}>
@@ -80,7 +81,7 @@ export function FigureTable({ label, columns, rows }: Props): ReactNode {
           aria-label={`${row.label}: ${row.cells.map((cell, at) => `${columns[at].name} ${cell}`).join(', ')}`}
           style={styles.row}
         >
-          <Text role="rowheader" variant="small">
+          <Text role="rowheader" variant="small" style={layout.shrink}>
             {row.label}
           </Text>
           <View style={styles.cells}>
@@ -98,5 +99,5 @@ const styles = StyleSheet.create({
   table: { gap: space.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   cells: { maxWidth: '100%', marginLeft: 'auto', flexDirection: 'row', alignItems: 'center' },
-  cell: { flexShrink: 0, paddingLeft: space.xs, textAlign: 'right' },
+  cell: { flexShrink: 0, paddingLeft: space.sm, textAlign: 'right' },
 });

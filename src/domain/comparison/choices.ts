@@ -13,11 +13,16 @@ export function mapBoth<From, To>(
 
 export const LETTERS: Both<string> = ['A', 'B'];
 
+/** A step that was cut short is no part of its assessment's results. */
+export function assessmentOf({ assessmentId, status }: Recording): string | null {
+  return status === 'complete' ? assessmentId : null;
+}
+
 /** Each assessment's steps together and each other recording alone, in the order given. */
 export function groupVisits<Item extends Recording>(recordings: readonly Item[]): Item[][] {
   const groups = new Map<string, Item[]>();
   for (const recording of recordings) {
-    const key = recording.assessmentId ?? recording.id;
+    const key = assessmentOf(recording) ?? recording.id;
     groups.set(key, [...(groups.get(key) ?? []), recording]);
   }
   return [...groups.values()];
@@ -36,7 +41,7 @@ export function recordingOf(visit: readonly Recording[], wanted: AssessmentStep 
  */
 export function latestTwo(recordings: readonly Recording[]): Both<string | undefined> {
   const visits = groupVisits(recordings);
-  const assessments = visits.filter(([first]) => first.assessmentId);
+  const assessments = visits.filter(([first]) => assessmentOf(first));
   const [latest, ...before] = assessments.length >= 2 ? assessments : visits;
   if (!latest) {
     return [undefined, undefined];
@@ -54,5 +59,5 @@ export function shareTracker([a, b]: Both<Recording>): boolean {
 
 /** The step, when the two recordings are the same step of two assessments. */
 export function sharedStep([a, b]: Both<Recording>): AssessmentStep | null {
-  return a.assessmentId && b.assessmentId && a.step === b.step ? a.step : null;
+  return assessmentOf(a) && assessmentOf(b) && a.step === b.step ? a.step : null;
 }

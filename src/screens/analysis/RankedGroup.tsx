@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FigureCell, useColumnWidth } from '../../components/charts/FigureTable';
 import { Card } from '../../components/ui/Card';
+import { layout } from '../../components/ui/layout';
 import { Press } from '../../components/ui/Press';
 import { Text } from '../../components/ui/Text';
 import { palette, size, space } from '../../config/theme';
@@ -69,7 +70,7 @@ export function RankedGroup({ group, rows, onOpen }: Props): ReactNode {
         </Text>
       )}
       <View>
-        <View aria-hidden style={[styles.cells, styles.headings]}>
+        <View style={[styles.cells, styles.headings]}>
           {columns.map(name => (
             <FigureCell key={name} text={name} width={width} />
           ))}
@@ -77,18 +78,17 @@ export function RankedGroup({ group, rows, onOpen }: Props): ReactNode {
         {rows.map(row => {
           const remark = remarkOn(row);
           const figures = columns.map(name => COLUMNS[name](row));
-          const spoken = figures.map(
-            (figure, at) => typeof figure === 'number' && `${columns[at]} ${figureText(figure)}`,
-          );
           return (
             <Press
               key={row.site.key}
-              aria-label={[row.site.label, ...spoken, remark].filter(Boolean).join('; ')}
+              accessibilityHint={columns.join(', then ')}
               onPress={() => onOpen(row.site)}
               style={styles.row}
             >
               <View style={styles.line}>
-                <Text variant="small">{row.site.label}</Text>
+                <Text variant="small" style={layout.shrink}>
+                  {row.site.label}
+                </Text>
                 <View style={styles.cells}>
                   {figures.map((figure, at) => (
                     <FigureCell

@@ -24,14 +24,20 @@ function remarkOn({ site, balance, weakerSide }: SiteSummary): string {
     : 'Both sides are needed';
 }
 
-function Measure({ name, figure }: { name: string; figure: Figure }): ReactNode {
+interface MeasureProps {
+  name: string;
+  figure: Figure;
+  textAlign: 'left' | 'right';
+}
+
+function Measure({ name, figure, textAlign }: MeasureProps): ReactNode {
   const isNumber = typeof figure === 'number';
   return (
     <View
       accessible
       role="group"
       aria-label={`${name}: ${figureText(figure)}`}
-      style={styles.measure}
+      style={layout.shrink}
     >
       <Text variant="label" colour="ink">
         {name}
@@ -41,7 +47,7 @@ function Measure({ name, figure }: { name: string; figure: Figure }): ReactNode 
           variant={isNumber ? 'figure' : 'strong'}
           colour="ink"
           tabular
-          style={!isNumber && styles.reason}
+          style={[styles.figure, !isNumber && styles.reason, { textAlign }]}
         >
           {figureText(figure)}
         </Text>
@@ -53,9 +59,9 @@ function Measure({ name, figure }: { name: string; figure: Figure }): ReactNode 
 export function SymmetryHeadline({ summary }: { summary: SiteSummary }): ReactNode {
   return (
     <HeadlineCard>
-      <View style={styles.measures}>
-        <Measure name="Movement balance" figure={summary.balance} />
-        <Measure name="Symmetry index" figure={summary.symmetryIndex} />
+      <View style={[layout.spread, styles.measures]}>
+        <Measure name="Movement balance" figure={summary.balance} textAlign="left" />
+        <Measure name="Symmetry index" figure={summary.symmetryIndex} textAlign="right" />
       </View>
       <Text variant="small" colour="ink">
         {remarkOn(summary)}
@@ -65,8 +71,8 @@ export function SymmetryHeadline({ summary }: { summary: SiteSummary }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  measures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  measure: { flexGrow: 1, maxWidth: '100%' },
+  measures: { alignItems: 'flex-start' },
   // With no width of its own, a reason wraps under its name rather than widen the column.
-  reason: { width: 0, flexGrow: 1, paddingVertical: space.sm },
+  figure: { width: 0, flexGrow: 1 },
+  reason: { paddingVertical: space.sm },
 });

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { recordingSubtitle, recordingTitle } from '../../components/recording/describe';
+import { Icon } from '../../components/ui/Icon';
+import { layout } from '../../components/ui/layout';
+import { Press } from '../../components/ui/Press';
+import { Text } from '../../components/ui/Text';
+import { space } from '../../config/theme';
+import type { RecordingWithSubject } from '../../types/model/recording';
+import { formatDateTime } from '../../utils/format';
+
+interface Props {
+  letter: string;
+  recording?: RecordingWithSubject;
+  onPress(): void;
+}
+
+/** Says what A or B is, and opens the choice of another. */
+export function Slot({ letter, recording, onPress }: Props): ReactNode {
+  const spoken = recording ? `: ${recordingTitle(recording)}, ${recordingSubtitle(recording)}` : '';
+  return (
+    <Press
+      aria-label={`Change ${letter}${spoken}`}
+      onPress={onPress}
+      style={[layout.card, styles.slot]}
+    >
+      <View style={layout.row}>
+        <Text variant="label" numberOfLines={2} style={layout.fill}>
+          {recording ? `${letter} · ${recording.subjectCode}` : letter}
+        </Text>
+        <Icon name="chevron-down" size={20} />
+      </View>
+      {recording && (
+        <Text variant="caption" colour="secondary" numberOfLines={5}>
+          {`${formatDateTime(recording.startedAt)}\n${recordingTitle(recording)}`}
+        </Text>
+      )}
+    </Press>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: {
+    flex: 1,
+    minHeight: 72,
+    paddingVertical: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+  },
+});
