@@ -58,6 +58,7 @@ export function readExpression(
     ...measures,
     ratio,
     ratioSide,
+    leftLagMs: ratio === 'coupled' ? ratio : measures.leftLagMs,
     ratioOf: affected ? 'affected' : 'weaker',
     watched,
     synkinesis: largest?.excess ?? measures.withheld ?? 'notMeasured',

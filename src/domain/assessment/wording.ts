@@ -22,8 +22,8 @@ export const SHORT_NAMES: Record<Expression, string> = {
 };
 
 /** Differences under these are within what the measurement itself can be out by. */
-const LEAST_DIFFERENCE = 0.03;
-const LEAST_LAG_MS = 17;
+export const LEAST_DIFFERENCE = 0.03;
+export const LEAST_LAG_MS = 17;
 
 export function figureText(figure: Figure, decimals = 2): string {
   return typeof figure === 'number' ? figure.toFixed(decimals) : WITHHELD_WORDS[figure];

@@ -54,7 +54,7 @@ function wordsFor(
 
 /** The step runs for as long as this is on the screen. */
 export function RunningStep({ assessment, guide, run }: Props): ReactNode {
-  const { step, previous } = run;
+  const { step, previous, recorder } = run;
   const cued = PROTOCOL[STEPS.indexOf(step)];
   const { cues } = cued;
   const cue = useCue();
@@ -66,7 +66,7 @@ export function RunningStep({ assessment, guide, run }: Props): ReactNode {
       case 'intro':
         return cue(INSTRUCTIONS[step]);
       case 'ready':
-        run.recorder.start({
+        recorder.start({
           subjectId: assessment.subjectId,
           assessmentId: assessment.id,
           taskLabel: STEP_NAMES[step],
@@ -82,7 +82,14 @@ export function RunningStep({ assessment, guide, run }: Props): ReactNode {
     }
   });
   // A layout effect, so that no frame gives a cue after a tap has stopped the step.
-  useLayoutEffect(() => guide.run(cued, { onPhase: began => onPhase(began) }), [guide, cued]);
+  useLayoutEffect(() => {
+    const stop = guide.run(cued, { onPhase: began => onPhase(began) });
+    return () => {
+      stop();
+      // A recording must not run on without its cues. Usually it has been saved or dropped by now.
+      recorder.stop({ status: 'interrupted' });
+    };
+  }, [guide, cued, recorder]);
 
   const saving = run.mode === 'saving';
   const back = (!phase || phase.kind === 'intro') && previous;

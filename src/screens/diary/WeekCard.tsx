@@ -52,8 +52,8 @@ export function WeekCard({
     >
       <WeekStrip monday={monday} practices={inWeek} />
       <Text colour="secondary">
-        {days > 0 && !numbersHidden && `You practised on ${countOf(days, 'day')}. `}
-        Days off are fine too.
+        {days > 0 && !numbersHidden && `${countOf(days, 'day')} of practice. `}
+        Days off are fine.
       </Text>
       {days > 0 && <Button label="See each practice" onPress={() => setListing(true)} />}
       {listing && (

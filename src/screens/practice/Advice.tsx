@@ -2,8 +2,11 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Icon, type IconName } from '../../components/ui/Icon';
+import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
+import { AFFECTED_SIDE_PHRASES } from '../../domain/subject';
+import type { AffectedSide } from '../../types/model/subject';
 
 const POINTS: [IconName, title: string, text: string][] = [
   [
@@ -18,7 +21,13 @@ const POINTS: [IconName, title: string, text: string][] = [
   ],
 ];
 
-export function Advice({ onStart }: { onStart(): Promise<void> }): ReactNode {
+interface Props {
+  affectedSide: AffectedSide;
+  onChangeSide(): void;
+  onStart(): Promise<void>;
+}
+
+export function Advice({ affectedSide, onChangeSide, onStart }: Props): ReactNode {
   return (
     <Screen
       title="Before you begin"
@@ -33,6 +42,7 @@ export function Advice({ onStart }: { onStart(): Promise<void> }): ReactNode {
       <Text colour="secondary">
         Sit comfortably, and prop the phone up at the height of your face. A voice will guide you.
       </Text>
+      <Row title={AFFECTED_SIDE_PHRASES[affectedSide]} value="Change" onPress={onChangeSide} />
     </Screen>
   );
 }

@@ -44,7 +44,13 @@ export function FirstTime({
   }
 
   if (answer) {
-    return <Advice onStart={() => start(answer)} />;
+    return (
+      <Advice
+        affectedSide={answer}
+        onChangeSide={() => setAnswer(undefined)}
+        onStart={() => start(answer)}
+      />
+    );
   }
   return (
     <Screen title="Practice" leading="close">

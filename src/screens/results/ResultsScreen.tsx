@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { Loaded } from '../../components/ui/Loaded';
@@ -7,6 +6,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { oneSide } from '../../domain/assessment/reading';
 import { EXPRESSIONS } from '../../domain/expressions';
+import { hasUncheckedSides } from '../../domain/progress/visits';
 import { useDatabase } from '../../hooks/useDatabase';
 import { deleteAssessment } from '../../services/database/assessments';
 import { useAssessmentResultsQuery } from '../../store/queries/assessments';
@@ -16,6 +16,7 @@ import { ask, type Question } from '../../utils/ask';
 import { formatDateTime } from '../../utils/format';
 import { toast } from '../../utils/toast';
 import { ExpressionCard } from './ExpressionCard';
+import { GradeButton } from './GradeButton';
 import { MissingSteps } from './MissingSteps';
 import { ReplayChip } from './ReplayChip';
 import { SideQuestion } from './SideQuestion';
@@ -31,7 +32,7 @@ const DELETE: Question = {
 function Findings({ results }: { results: AssessmentResults }): ReactNode {
   const { subject, sideInDoubt, expressions, recordings, rest, tracker } = results;
   const side = oneSide(subject.affectedSide);
-  const unchecked = Object.values(recordings).some(each => !each.sidesChecked);
+  const unchecked = hasUncheckedSides(results);
   return (
     <>
       {sideInDoubt && side && <SideQuestion results={results} side={side} />}
@@ -92,18 +93,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
       actions={
         results && <IconButton icon="delete-outline" label="Delete assessment" onPress={remove} />
       }
-      footer={
-        results && (
-          <Button
-            kind="main"
-            icon="clipboard-check-outline"
-            label="Grade"
-            onPress={() =>
-              navigation.navigate('Grading', { subjectId: results.subjectId, assessmentId })
-            }
-          />
-        )
-      }
+      footer={results && <GradeButton results={results} />}
     >
       <Loaded query={query} noun="assessment">
         {loaded => <Findings results={loaded} />}

@@ -4,6 +4,7 @@ import { Button, ButtonRow } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { sideQuestion } from '../../domain/assessment/wording';
 import { otherSide, type Side } from '../../domain/locations';
+import { hasUncheckedSides } from '../../domain/progress/visits';
 import { useDatabase } from '../../hooks/useDatabase';
 import { useServices } from '../../hooks/useServices';
 import { changeAssessment } from '../../services/database/assessments';
@@ -11,18 +12,17 @@ import { saveSubject } from '../../services/database/subjects';
 import type { AssessmentResults } from '../../types/model/assessment';
 
 export function SideQuestion({
-  results: { id, subject, recordings },
+  results,
   side,
 }: {
   results: AssessmentResults;
   side: Side;
 }): ReactNode {
+  const { id, subject } = results;
   const db = useDatabase();
   const { navigate } = useNavigation();
   const other = otherSide(side);
-  const unchecked =
-    useServices().tracker.needsSideCheck &&
-    Object.values(recordings).some(each => !each.sidesChecked);
+  const unchecked = useServices().tracker.needsSideCheck && hasUncheckedSides(results);
   const cause = unchecked
     ? 'This phone’s left and right are unchecked, so check them first.'
     : 'Left and right are the subject’s own.';

@@ -190,7 +190,10 @@ describe('what cannot be measured gives its reason', () => {
       tracker: { ...SCRIPTED, coupled: ['browOuterUp'] },
       only: ['forehead'],
     };
-    expect(assess({ left: { strength: 0.9 } }, 'left', options).forehead.ratio).toBe('coupled');
+    expect(assess({ left: { strength: 0.9 } }, 'left', options).forehead).toMatchObject({
+      ratio: 'coupled',
+      leftLagMs: 'coupled',
+    });
     expectNear(assess({ left: { strength: 0.5 } }, 'left', options).forehead.ratio, 0.5);
   });
 
