@@ -4,6 +4,7 @@ import { AppState, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { palette } from './src/config/theme';
 import { DatabaseContext } from './src/hooks/useDatabase';
 import { LiveFaceContext } from './src/hooks/useLiveFace';
 import { ServicesContext } from './src/hooks/useServices';
@@ -11,7 +12,7 @@ import { RootStack } from './src/navigation/RootStack';
 import { LaunchFailed } from './src/screens/failure/LaunchFailed';
 import type { Services } from './src/services/services';
 import { launch, type Launched } from './src/store/launch';
-import { palette } from './src/config/theme';
+import { userReturned } from './src/store/thunks';
 
 interface Props {
   services: Services;
@@ -19,11 +20,15 @@ interface Props {
 
 function Running({ db, store, liveFace }: Launched): ReactNode {
   useEffect(() => {
-    const watch = AppState.addEventListener('change', state =>
-      liveFace.setForeground(state !== 'background'),
-    );
+    store.dispatch(userReturned());
+    const watch = AppState.addEventListener('change', state => {
+      liveFace.setForeground(state !== 'background');
+      if (state === 'active') {
+        store.dispatch(userReturned());
+      }
+    });
     return () => watch.remove();
-  }, [liveFace]);
+  }, [liveFace, store]);
   return (
     <Provider store={store}>
       <DatabaseContext value={db}>

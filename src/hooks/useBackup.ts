@@ -3,6 +3,7 @@ import { restoreBackup, type RestoreQuestions } from '../services/backup/restore
 import { writeBackup } from '../services/backup/writeBackup';
 import { readSettings } from '../services/database/settings';
 import { getSubject } from '../services/database/subjects';
+import { writeOutgoing } from '../services/export/writeOutgoing';
 import { settingsRead } from '../store';
 import { useAppDispatch } from '../store/hooks';
 import { preferencesChanged } from '../store/slices/preferences';
@@ -80,11 +81,10 @@ export function useBackup(): Backups {
 
   /** Undefined when no file was made. */
   async function share(name: string, subjectId?: string): Promise<boolean | undefined> {
-    const file = await run('Making the backup', async work => {
-      const made = await files.create(safeFileName([name, 'backup', new Date()], 'mimetry'));
-      await writeBackup(db, made, work, subjectId);
-      return made;
-    });
+    const fileName = safeFileName([name, 'backup', new Date()], 'mimetry');
+    const file = await run('Making the backup', work =>
+      writeOutgoing(files, fileName, made => writeBackup(db, made, work, subjectId)),
+    );
     return file && files.share([file]);
   }
 

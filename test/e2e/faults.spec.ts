@@ -18,8 +18,11 @@ test.describe('during a recording @faults', () => {
     app,
     page,
   }) => {
-    await fault(page, 'silent');
-    await app.panel('Free the storage');
+    // A killed app is not told that it is leaving the screen.
+    await page.evaluate(() =>
+      Object.defineProperty(document, 'visibilityState', { value: 'visible' }),
+    );
+    await app.framesRecorded(seen + 30);
     await app.open();
     await expect(app.text('It has been recovered')).toBeVisible();
     await app.tab('Recordings');
@@ -54,6 +57,14 @@ test.describe('during a recording @faults', () => {
     });
     await expect(app.text('Stopped when Mimetry left the screen')).toBeVisible();
     expect((await app.exportedFrames()).length).toBeGreaterThanOrEqual(seen);
+  });
+
+  test('closed from the background: the next launch says so, once', async ({ app, page }) => {
+    await page.reload();
+    await expect(app.text('It has been recovered')).toBeVisible();
+    await app.addSubject('P-002');
+    await app.open();
+    await expect(app.text('It has been recovered')).toBeHidden({ timeout: 1000 });
   });
 
   test('leaving asks first, and Discard leaves nothing', async ({ app }) => {

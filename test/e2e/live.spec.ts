@@ -39,7 +39,7 @@ test('check 10: without the camera, Live explains and recordings still replay @a
     await expect(app.text(message)).toBeVisible();
     await expect(app.button('Record')).toBeDisabled();
     await app.tab('Recordings');
-    await app.press(/^Snarl/);
+    await app.press(/^Snarl/, 'Play');
     await expect(page.getByRole('slider').first()).toHaveAttribute('aria-valuenow', /^[1-9]/);
     await app.press('Back');
   }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
+import { StudyExportSheet } from '../../components/export/StudyExportSheet';
 import { RecordingList } from '../../components/recording/RecordingList';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -17,6 +18,7 @@ export function RecordingsScreen(): ReactNode {
   const some = Boolean(useRecordingsQuery({ limit: 1 }).data?.length);
   const [filter, setFilter] = useState<RecordingFilter>({});
   const [selection, setSelection] = useState<ReadonlySet<string>>();
+  const [exporting, setExporting] = useState(false);
   const toggle = useCallback((id: string) => {
     setSelection(before => {
       const after = new Set(before);
@@ -48,6 +50,13 @@ export function RecordingsScreen(): ReactNode {
           label="Import"
           onPress={() => navigation.navigate('Import')}
         />
+        {some && (
+          <IconButton
+            icon="export-variant"
+            label="Export study"
+            onPress={() => setExporting(true)}
+          />
+        )}
       </>
     ),
     pinned: some && (
@@ -69,6 +78,12 @@ export function RecordingsScreen(): ReactNode {
         onToggle={toggle}
         empty={some ? noMatch : undefined}
       />
+      {exporting && (
+        <StudyExportSheet
+          scope={filter.subjectId ? { subjectId: filter.subjectId } : {}}
+          onClose={() => setExporting(false)}
+        />
+      )}
     </Screen>
   );
 }

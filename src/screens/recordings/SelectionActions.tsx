@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { StudyExportSheet } from '../../components/export/StudyExportSheet';
 import { TaskField } from '../../components/recording/TaskField';
 import { SubjectPicker } from '../../components/subject/SubjectPicker';
 import { Button } from '../../components/ui/Button';
@@ -72,6 +73,7 @@ export function SelectionActions({ ids, onDone }: { ids: string[]; onDone(): voi
       {open === 'move' && (
         <SubjectPicker title={`Move ${counted} to`} onChoose={move} onClose={close} />
       )}
+      {open === 'export' && <StudyExportSheet scope={{ recordingIds: ids }} onClose={close} />}
     </ChipRow>
   );
 }

@@ -42,32 +42,27 @@ async function framesRecord(db: Database, recordingId: string): Promise<Uint8Arr
   );
 }
 
-/** Writes everything, or one subject. An unfinished file is removed. */
+/** Writes everything, or one subject. */
 export async function writeBackup(
   db: Database,
   file: OutgoingFile,
   work: Work,
   subjectId?: string,
 ): Promise<void> {
-  try {
-    const tables = await readRows(db, subjectId);
-    await file.append(SIGNATURE);
-    for (const [table, rows] of tables) {
-      for (let at = 0; at < rows.length; at += ROWS_A_RECORD) {
-        await file.append(
-          encodeRecord({ kind: 'rows', table, rows: rows.slice(at, at + ROWS_A_RECORD) }),
-        );
-        await work.step(0);
-      }
+  const tables = await readRows(db, subjectId);
+  await file.append(SIGNATURE);
+  for (const [table, rows] of tables) {
+    for (let at = 0; at < rows.length; at += ROWS_A_RECORD) {
+      await file.append(
+        encodeRecord({ kind: 'rows', table, rows: rows.slice(at, at + ROWS_A_RECORD) }),
+      );
+      await work.step(0);
     }
-    const recordings = tables.get('recordings') ?? [];
-    for (const [done, { id }] of recordings.entries()) {
-      await work.step(done / recordings.length);
-      await file.append(await framesRecord(db, String(id)));
-    }
-    await file.append(encodeRecord({ kind: 'end' }));
-  } catch (cause) {
-    await file.remove();
-    throw cause;
   }
+  const recordings = tables.get('recordings') ?? [];
+  for (const [done, { id }] of recordings.entries()) {
+    await work.step(done / recordings.length);
+    await file.append(await framesRecord(db, String(id)));
+  }
+  await file.append(encodeRecord({ kind: 'end' }));
 }

@@ -10,6 +10,8 @@ interface Preferences {
   sideCheckOffered: boolean;
   voiceMuted: boolean;
   lastBackupAt: number | null;
+  /** When the last recording that was cut short, and that the user has been told of, started. */
+  toldOfCutShortAt: number;
 }
 
 const initialState: Preferences = {
@@ -19,6 +21,7 @@ const initialState: Preferences = {
   sideCheckOffered: false,
   voiceMuted: false,
   lastBackupAt: null,
+  toldOfCutShortAt: 0,
 };
 
 export const preferencesSlice = createSlice({
