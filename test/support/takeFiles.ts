@@ -3,6 +3,14 @@ import { framesCsv } from '../../src/domain/formats/write/framesCsv';
 import type { Piece } from '../../src/domain/formats/write/pieces';
 import { LOCATIONS } from '../../src/domain/locations';
 import type { Take } from '../../src/domain/take';
+import type { FaceScript } from '../standins/faceScript';
+import { livelyFace } from '../standins/livelyFace';
+
+/** Every channel moves, and the face is lost from 500 to 600 ms. */
+export function patchyFace(seed: number): FaceScript {
+  const face = livelyFace(seed);
+  return tMs => (tMs >= 500 && tMs < 600 ? null : face(tMs));
+}
 
 export const AWKWARD_CODES = ['=1+1', '../x', 'Zoë, "B"'];
 

@@ -3,7 +3,8 @@ import { useDatabase } from '../../hooks/useDatabase';
 import { useServices } from '../../hooks/useServices';
 import { openTake } from '../../services/database/takes';
 import { exportRecording, type ExportFormat } from '../../services/export/exportRecording';
-import { Row } from '../ui/Row';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { useExport } from './useExport';
@@ -30,24 +31,20 @@ export function ExportSheet({ recordingId, visible, onClose }: Props): ReactNode
 
   return (
     <Sheet title="Export recording" visible={visible} onClose={onClose}>
-      <Row
-        icon="table-large"
-        title="Export CSV"
-        aria-label="Export CSV"
-        subtitle="For spreadsheets and statistics. Two files: every frame, and a summary of each location."
-        endIcon="export-variant"
-        onPress={() => exportAs('csv')}
-      />
-      <Row
-        icon="code-json"
-        title="Export JSON"
-        aria-label="Export JSON"
-        subtitle="For scripts. One file with the exact frames, the summary, blinks, gaze and repetitions."
-        endIcon="export-variant"
-        onPress={() => exportAs('json')}
-      />
+      <Card title="For spreadsheets and statistics">
+        <Text variant="small" colour="secondary">
+          Two files: every frame, and a summary of each location.
+        </Text>
+        <Button kind="main" icon="table-large" label="Export CSV" onPress={() => exportAs('csv')} />
+      </Card>
+      <Card title="For scripts">
+        <Text variant="small" colour="secondary">
+          One file with the exact frames, the summary, blinks, gaze and repetitions.
+        </Text>
+        <Button icon="code-json" label="Export JSON" onPress={() => exportAs('json')} />
+      </Card>
       <Text variant="small" colour="secondary">
-        The files carry the subject’s code, the task and the date. Notes stay on this phone.
+        The files carry the subject’s code, the task and the date. Notes stay on this device.
       </Text>
     </Sheet>
   );

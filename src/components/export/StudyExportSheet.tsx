@@ -21,7 +21,7 @@ interface Props {
 }
 
 /** As measured on iPhone takes. */
-const ZIPPED_FRAME_BYTES = 120;
+const ZIPPED_FRAME_BYTES = 135;
 
 function framesHint(frameCount: number): string {
   const megabytes = Math.ceil((frameCount * ZIPPED_FRAME_BYTES) / 1e6);

@@ -21,8 +21,5 @@ export function describeUnmeasured(tracker: TrackerProfile): string {
   });
   const names = [...new Set(each)];
   const others = names.splice(MOST_NAMED).length;
-  return (
-    names.join('; ') + (others ? `; and ${others} more` : '') ||
-    'Nothing: all 52 locations and the angles are there'
-  );
+  return [...names, ...(others ? [`and ${others} more`] : [])].join(' · ') || 'Nothing is missing';
 }

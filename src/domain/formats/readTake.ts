@@ -1,12 +1,13 @@
+import { strFromU8, strToU8 } from 'fflate';
 import { CHANNEL, CHANNEL_KEYS, newFrame } from '../frame';
 import { mappingBetween, swapSides, type SideMapping } from '../sides';
 import { takeOf, type Take } from '../take';
 import { MIRRORED } from './read/csvSource';
-import { csvText } from './read/csvText';
 import { readCsv } from './read/readCsv';
 import type { ReadOptions } from './read/options';
 import { ReadError, type Reading, type Steps } from './read/reading';
 import { readJson } from './read/readJson';
+import { TOO_LONG } from './read/timeline';
 
 const MAX_FILE_BYTES = 100 * 1000 * 1000;
 
@@ -15,6 +16,31 @@ export function checkFileSize(sizeBytes: number, fileName: string): void {
   if (sizeBytes === 0 || sizeBytes > MAX_FILE_BYTES) {
     const reason = sizeBytes === 0 ? 'The file is empty.' : 'The file is larger than 100 MB.';
     throw new ReadError(reason).inFile(fileName);
+  }
+}
+
+/** Refuses a CSV whose first and last rows are over 10 minutes apart, before the rest is loaded. */
+export function checkFileEnds(
+  head: Uint8Array,
+  tail: Uint8Array,
+  fileName: string,
+  options: ReadOptions,
+): void {
+  const wholeLines = [
+    ...strFromU8(head, true)
+      .split(/[\r\n]/)
+      .slice(0, -1),
+    ...strFromU8(tail, true)
+      .split(/[\r\n]/)
+      .slice(1),
+  ];
+  try {
+    readTake(strToU8(wholeLines.join('\n'), true), fileName, options);
+  } catch (error) {
+    // Any other fault is left to the full reading, which can name its row.
+    if (error instanceof ReadError && error.reason === TOO_LONG) {
+      throw new ReadError(TOO_LONG).inFile(fileName);
+    }
   }
 }
 
@@ -35,7 +61,7 @@ export function* readTakeInSteps(
 ): Steps<Reading> {
   checkFileSize(bytes.length, fileName);
   try {
-    const isJson = /^[^\w"]*\{\s*["}]/.test(csvText(bytes.subarray(0, 256)));
+    const isJson = /^[^\w"]*\{\s*["}]/.test(strFromU8(bytes.subarray(0, 256), true));
     const reading = yield* isJson ? readJson(bytes) : readCsv(bytes, options);
     const sides = options.swapSides ? mappingBetween(reading.sides, MIRRORED) : reading.sides;
     const labels = options.swapSides ? { ...reading.labels, sidesChecked: false } : reading.labels;

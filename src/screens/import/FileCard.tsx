@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { layout } from '../../components/ui/layout';
@@ -17,8 +18,11 @@ interface Props {
   filing: FilingChoices;
 }
 
+const UNANSWERED = { timeUnit: undefined, rateHz: undefined, liveLinkHeader: undefined };
+
 export function FileCard({ preview, queue, filing }: Props): ReactNode {
   const { name } = preview.file;
+  const { timeUnit, rateHz, liveLinkHeader } = preview.options;
   return (
     <Card role="group" aria-label={name}>
       <View style={layout.row}>
@@ -45,6 +49,9 @@ export function FileCard({ preview, queue, filing }: Props): ReactNode {
         <FileFacts preview={preview} queue={queue} filing={filing} />
       ) : (
         <FileProblem problem={preview.problem} queue={queue} />
+      )}
+      {Boolean(timeUnit ?? rateHz ?? liveLinkHeader) && (
+        <Button label="Change my answer" onPress={() => queue.readAgain([preview], UNANSWERED)} />
       )}
     </Card>
   );

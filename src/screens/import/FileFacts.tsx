@@ -43,6 +43,23 @@ export function FileFacts({ preview, queue, filing }: Props): ReactNode {
   const own = filing.keepsLabels(preview) && filing.of(preview);
   return (
     <>
+      {repeated && (
+        <>
+          <Remark
+            tone="warning"
+            message={
+              'name' in repeated
+                ? `This is the same take as ${repeated.name}.`
+                : `This take is already here: ${recordingSubtitle(repeated)}.`
+            }
+          />
+          <Toggle
+            label="Import it again"
+            value={queue.ready.includes(preview)}
+            onChange={allowed => queue.allowCopy(preview, allowed)}
+          />
+        </>
+      )}
       <View style={styles.figures}>
         <Fact large label="Length" value={formatDuration(preview.durationMs)} />
         <Fact large label="Rate" value={`${preview.sampleRateHz} Hz`} />
@@ -65,23 +82,6 @@ export function FileFacts({ preview, queue, filing }: Props): ReactNode {
         value={options.swapSides ?? false}
         onChange={swapSides => queue.readAgain([preview], { swapSides })}
       />
-      {repeated && (
-        <>
-          <Remark
-            tone="warning"
-            message={
-              'name' in repeated
-                ? `This is the same take as ${repeated.name}.`
-                : `This take is already here: ${recordingSubtitle(repeated)}.`
-            }
-          />
-          <Toggle
-            label="Import it again"
-            value={queue.ready.includes(preview)}
-            onChange={allowed => queue.allowCopy(preview, allowed)}
-          />
-        </>
-      )}
     </>
   );
 }

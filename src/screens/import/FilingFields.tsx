@@ -28,8 +28,7 @@ export function FilingFields({ previews, filing, onChooseSubject }: Props): Reac
         <>
           <Row
             icon="account-outline"
-            title={subjectCode || 'No subject chosen'}
-            aria-label={`Subject: ${subjectCode || 'none chosen'}`}
+            title={subjectCode ? `Subject ${subjectCode}` : 'No subject chosen'}
             onPress={onChooseSubject}
           />
           <TaskField value={filing.task} onChange={task => change({ task })} />

@@ -3,7 +3,7 @@ import type { ReadOptions } from '../../domain/formats/read/options';
 import { useDatabase } from '../../hooks/useDatabase';
 import { useLongWork } from '../../hooks/useLongWork';
 import { useServices } from '../../hooks/useServices';
-import { findCopies } from '../../services/import/findCopies';
+import { afterImport, findCopies } from '../../services/import/copies';
 import { importFile, type Filing } from '../../services/import/importFile';
 import {
   previewFiles,
@@ -27,7 +27,7 @@ export interface ImportQueue {
   readAgain(previews: Preview[], changes: ReadOptions): Promise<void>;
   allowCopy(preview: Preview, allowed: boolean): void;
   remove(preview: Preview): void;
-  /** True when no file is left. */
+  /** True when no file is left that needs attention. */
   importReady(filingOf: (preview: Readable) => Filing): Promise<boolean>;
 }
 
@@ -47,15 +47,12 @@ export function useImport(): ImportQueue {
     return (await run(label, work => previewFiles(db, candidates, work))) ?? [];
   }
 
-  const remove = ({ id }: Preview): void =>
-    setPreviews(all => all.filter(other => other.id !== id));
-
   return {
     previews,
     ready,
     copies,
     busy,
-    remove,
+    remove: ({ id }) => setPreviews(all => all.filter(other => other.id !== id)),
     allowCopy: ({ id }, allowed) => setAllowedCopies(all => ({ ...all, [id]: allowed })),
     async pick() {
       const picked = await files.pick({ multiple: true });
@@ -75,12 +72,17 @@ export function useImport(): ImportQueue {
     async importReady(filingOf) {
       const finished = await run(`Importing ${countOf(ready.length, 'file')}`, async work => {
         for (const [done, preview] of ready.entries()) {
-          await importFile(db, preview, filingOf(preview), shareOf(work, done, ready.length));
+          const stored = await importFile(
+            db,
+            preview,
+            filingOf(preview),
+            shareOf(work, done, ready.length),
+          );
           // After a failure or Cancel, the list holds exactly what is still to be imported.
-          remove(preview);
+          setPreviews(all => afterImport(all, preview, stored));
         }
         toast.success(`Imported ${countOf(ready.length, 'recording')}`);
-        return ready.length === previews.length;
+        return previews.every(preview => preview.problem === null);
       });
       return finished ?? false;
     },

@@ -1,5 +1,5 @@
 import { foldCase } from '../../domain/text';
-import type { Recording } from '../../types/model/recording';
+import type { Recording, RecordingWithSubject } from '../../types/model/recording';
 import type { Subject } from '../../types/model/subject';
 import type { Work } from '../../utils/work';
 import type { Database } from '../database/database';
@@ -24,14 +24,16 @@ export async function importFile(
   { file, options }: Candidate,
   { subjectCode, taskLabel, startedAt }: Filing,
   work: Work,
-): Promise<Recording> {
+): Promise<RecordingWithSubject> {
   const { take, sides, labels } = await readPicked(file, options, work);
-  return saveTake(db, take, {
-    subjectId: (await subjectCoded(db, subjectCode)).id,
+  const subject = await subjectCoded(db, subjectCode);
+  const recording = await saveTake(db, take, {
+    subjectId: subject.id,
     taskLabel,
     startedAt,
     status: 'imported',
     sidesMadeWith: sides,
     sidesChecked: labels.sidesChecked ? sides : null,
   });
+  return { ...recording, subjectCode: subject.code };
 }

@@ -1,20 +1,33 @@
 import type { ReadOptions } from '../../domain/formats/read/options';
 import { ReadError, type Reading } from '../../domain/formats/read/reading';
-import { checkFileSize, readTakeInSteps } from '../../domain/formats/readTake';
+import { checkFileEnds, checkFileSize, readTakeInSteps } from '../../domain/formats/readTake';
 import { MIN_DURATION_MS, takeFacts } from '../../domain/take';
+import { messageOf } from '../../utils/errors';
 import type { Work } from '../../utils/work';
 import type { PickedFile } from '../files/files';
 
 const BYTES_A_READ = 512 * 1024;
+const END_BYTES = 16 * 1024;
 /** How much of the work is loading the bytes. */
 const LOADING = 0.4;
 
-async function bytesOf(file: PickedFile, work: Work): Promise<Uint8Array> {
+function readAt(file: PickedFile, offset: number, length: number): Promise<Uint8Array> {
+  return file.read(offset, length).catch(cause => {
+    throw new ReadError(`The file could not be opened (${messageOf(cause)}).`).inFile(file.name);
+  });
+}
+
+async function bytesOf(file: PickedFile, options: ReadOptions, work: Work): Promise<Uint8Array> {
   checkFileSize(file.sizeBytes, file.name);
+  if (file.sizeBytes > BYTES_A_READ) {
+    const ends = [0, file.sizeBytes - END_BYTES].map(offset => readAt(file, offset, END_BYTES));
+    const [head, tail] = await Promise.all(ends);
+    checkFileEnds(head, tail, file.name, options);
+  }
   const bytes = new Uint8Array(file.sizeBytes);
   for (let at = 0; at < bytes.length; at += BYTES_A_READ) {
     await work.step((LOADING * at) / bytes.length);
-    bytes.set(await file.read(at, BYTES_A_READ), at);
+    bytes.set(await readAt(file, at, BYTES_A_READ), at);
   }
   return bytes;
 }
@@ -25,7 +38,7 @@ export async function readPicked(
   options: ReadOptions,
   work: Work,
 ): Promise<Reading> {
-  const steps = readTakeInSteps(await bytesOf(file, work), file.name, options);
+  const steps = readTakeInSteps(await bytesOf(file, options, work), file.name, options);
   let step = steps.next();
   while (!step.done) {
     await work.step(LOADING + (1 - LOADING) * step.value);

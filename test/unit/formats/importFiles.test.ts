@@ -4,16 +4,15 @@ import { listRecordings } from '../../../src/services/database/recordings';
 import { listSubjects } from '../../../src/services/database/subjects';
 import { openTake, saveTake } from '../../../src/services/database/takes';
 import { exportRecording } from '../../../src/services/export/exportRecording';
-import { findCopies } from '../../../src/services/import/findCopies';
+import { afterImport, findCopies } from '../../../src/services/import/copies';
 import { importFile } from '../../../src/services/import/importFile';
 import { previewFiles, type Readable } from '../../../src/services/import/previewFiles';
 import { scriptedTake } from '../../standins/faceScript';
 import { addSubject, memoryDatabase } from '../../standins/memoryDatabase';
 import { memoryFiles, pickedFile, unwatched } from '../../standins/memoryFiles';
-import { restlessFace } from '../../standins/restlessFace';
-import { AWKWARD_CODES, csvOf, liveLinkCsv, tableIn } from '../../support/takeFiles';
+import { AWKWARD_CODES, csvOf, liveLinkCsv, patchyFace, tableIn } from '../../support/takeFiles';
 
-const take = scriptedTake(restlessFace(1), 1000);
+const take = scriptedTake(patchyFace(1), 1000);
 const FILING = { subjectCode: 'P-001', taskLabel: null, startedAt: 1e12 };
 const candidate = (name: string, content: string | Uint8Array, options: ReadOptions = {}) => ({
   id: name,
@@ -67,22 +66,35 @@ test('a huge file is refused unread, and the others are still previewed', async 
   expect(previews[1]).toMatchObject({ problem: null, frameCount: 60, sampleRateHz: 60 });
 });
 
+test('a take of over ten minutes is refused from its two ends', async () => {
+  const long = candidate('long.csv', csvOf(scriptedTake(() => ({}), 601000, { rateHz: 5 })));
+  const read = jest.spyOn(long.file, 'read');
+  const [{ problem }] = await previewFiles(await memoryDatabase(), [long], unwatched);
+  expect(problem?.message).toMatch('long.csv: The take is longer than 10 minutes');
+  expect(read).toHaveBeenCalledTimes(2);
+});
+
 test('the same take is noticed after rounding or a swap, stored or picked twice', async () => {
   const db = await memoryDatabase();
   const stored = await saveTake(db, take, { subjectId: (await addSubject(db)).id });
-  const other = csvOf(scriptedTake(restlessFace(2), 1000));
+  const other = csvOf(scriptedTake(patchyFace(2), 1000));
   const candidates = [
     candidate('same', csvOf(take)),
     candidate('swapped', csvOf(take), { swapSides: true }),
     candidate('other', other),
     candidate('twice', other),
   ];
-  const copies = findCopies(await previewFiles(db, candidates, unwatched));
-  expect([...copies]).toMatchObject([
+  const previews = await previewFiles(db, candidates, unwatched);
+  expect([...findCopies(previews)]).toMatchObject([
     ['same', { id: stored.id }],
     ['swapped', { id: stored.id }],
     ['twice', { name: 'other' }],
   ]);
+
+  const imported = await importFile(db, previews[2], FILING, unwatched);
+  expect(findCopies(afterImport(previews, previews[2] as Readable, imported)).get('twice')).toBe(
+    imported,
+  );
 });
 
 test.each(AWKWARD_CODES)('the code %s survives a recording’s exports as text', async code => {

@@ -3,11 +3,10 @@ import { checkFileSize, readTake, readTakeInSteps } from '../../../src/domain/fo
 import { FRAME_SIZE } from '../../../src/domain/frame';
 import { timeAt } from '../../../src/domain/take';
 import { scriptedTake } from '../../standins/faceScript';
-import { restlessFace } from '../../standins/restlessFace';
-import { csvOf } from '../../support/takeFiles';
+import { csvOf, patchyFace } from '../../support/takeFiles';
 
 // Long enough to be parsed in several chunks.
-const clean = csvOf(scriptedTake(restlessFace(1), 6000));
+const clean = csvOf(scriptedTake(patchyFace(1), 6000));
 const read = (text: string, options?: ReadOptions) =>
   readTake(Buffer.from(text), 'take.csv', options);
 const expected = read(clean).take;
@@ -116,5 +115,9 @@ test('past the limits, a file is refused without being read to its end', () => {
     'big.csv: The file is larger than 100 MB',
   );
   const steps = readTakeInSteps(Buffer.from(withTimes('tMs', tMs => tMs * 600)), 'long.csv');
-  expect(() => steps.next()).toThrow('long.csv, row 63: The take is longer than 10 minutes');
+  const shares: number[] = [];
+  expect(() => Array.from(steps, share => shares.push(share))).toThrow(
+    'long.csv, row 63: The take is longer than 10 minutes',
+  );
+  expect(Math.max(...shares)).toBe(0);
 });

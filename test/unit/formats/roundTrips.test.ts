@@ -9,8 +9,7 @@ import { LOCATION_COUNT } from '../../../src/domain/locations';
 import type { Take } from '../../../src/domain/take';
 import { newRecording } from '../../../src/services/database/takes';
 import { SCRIPTED, hold, scriptedTake } from '../../standins/faceScript';
-import { restlessFace } from '../../standins/restlessFace';
-import { csvOf, tableIn, textOf } from '../../support/takeFiles';
+import { csvOf, patchyFace, tableIn, textOf } from '../../support/takeFiles';
 
 const SEEDED = { seed: 6, numRuns: 15 };
 const recordingOf = (take: Take) => ({
@@ -27,7 +26,7 @@ const takes = fc
     fc.subarray([...CHANNEL_KEYS], { maxLength: 30 }),
   )
   .map(([seed, rateHz, unmeasured]) => {
-    const face = restlessFace(seed);
+    const face = patchyFace(seed);
     const unseen = Object.fromEntries(unmeasured.map(key => [key, 0]));
     const seen = (tMs: number) => {
       const pose = face(tMs + (seed % 2) * 500);

@@ -9,13 +9,12 @@ import type { Recording } from '../../../src/types/model/recording';
 import { scriptedTake } from '../../standins/faceScript';
 import { addSubject, memoryDatabase } from '../../standins/memoryDatabase';
 import { memoryFiles, unwatched } from '../../standins/memoryFiles';
-import { restlessFace } from '../../standins/restlessFace';
 import { addSampleCase } from '../../standins/sampleClinic';
 import { scoresOf } from '../../support/gradings';
-import { AWKWARD_CODES, csvOf, tableIn } from '../../support/takeFiles';
+import { AWKWARD_CODES, csvOf, patchyFace, tableIn } from '../../support/takeFiles';
 
 const device = { model: 'Test', appVersion: '1.0.0' };
-const take = scriptedTake(restlessFace(1), 1000);
+const take = scriptedTake(patchyFace(1), 1000);
 const SPELLINGS = {
   string: /./,
   number: /^-?\d+(\.\d+)?$/,

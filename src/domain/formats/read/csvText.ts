@@ -1,5 +1,6 @@
 import { strFromU8 } from 'fflate';
 import Papa from 'papaparse';
+import type { Steps } from './reading';
 
 const CHUNK_CHARACTERS = 128 * 1024;
 /** How spreadsheets, R and pandas write a missing value. */
@@ -9,8 +10,13 @@ const MISSING = /^\s*(|na|nan|null|none|#?n\/a|<na>)\s*$/i;
  * All that is read from a CSV is ASCII, so a byte is taken as a character. That suits UTF-8 and
  * Windows code pages alike, and spares a phone decoding UTF-8 in JavaScript.
  */
-export function csvText(bytes: Uint8Array): string {
-  return strFromU8(bytes, true).replace(/\r\n?/g, '\n');
+export function* csvText(bytes: Uint8Array): Steps<string> {
+  const pieces: string[] = [];
+  for (let at = 0; at < bytes.length; at += CHUNK_CHARACTERS) {
+    pieces.push(strFromU8(bytes.subarray(at, at + CHUNK_CHARACTERS), true));
+    yield 0;
+  }
+  return pieces.join('').replace(/\r\n?/g, '\n');
 }
 
 /** Parses a little of the text each time it is asked, so that no more than that is held. */

@@ -15,6 +15,9 @@ export class IncompleteRow extends ReadError {
   }
 }
 
+const widthReason = (cells: string[], names: string[]): string =>
+  `The row has ${cells.length} cells, but the header has ${names.length}.`;
+
 function numberAt(cells: string[], { at, title }: ChannelColumn, row: number): number {
   const cell = cells[at];
   const value = numberIn(cell);
@@ -91,6 +94,16 @@ export class ValueReader {
     data[start + TRACKED] = 1;
   }
 
+  checkNotTooWide(cells: string[], row: number): void {
+    const { width, names } = this.header;
+    if (cells.length > width && !cells.slice(width).every(isMissing)) {
+      throw rowError(
+        row,
+        `${widthReason(cells, names)} Every column needs a title, row names too.`,
+      );
+    }
+  }
+
   private settle(isFilled: (column: ChannelColumn) => boolean): void {
     const { locations, angles } = this.header;
     this.locations = locations.filter(isFilled);
@@ -100,17 +113,12 @@ export class ValueReader {
 
   private hasFace(cells: string[], row: number): boolean {
     const { names, locations } = this.header;
+    this.checkNotTooWide(cells, row);
     if (this.flagAt >= 0 && NO.test(cells[this.flagAt])) {
       return false;
     }
-    if (cells.length !== names.length) {
-      const reason = `The row has ${cells.length} cells, but the header has ${names.length}.`;
-      if (cells.length < names.length) {
-        throw new IncompleteRow(row, reason);
-      }
-      if (!cells.slice(this.header.width).every(isMissing)) {
-        throw rowError(row, reason);
-      }
+    if (cells.length < names.length) {
+      throw new IncompleteRow(row, widthReason(cells, names));
     }
     return locations.some(({ at }) => !isMissing(cells[at]));
   }

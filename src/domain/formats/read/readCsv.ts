@@ -56,7 +56,7 @@ function clearDeadChannels(data: Float32Array, { groups, level }: CsvSource['bli
 
 /** Reads a CSV on the file's own sides; `sides` says what is still to be exchanged. */
 export function* readCsv(bytes: Uint8Array, options: ReadOptions): Steps<Reading> {
-  const text = csvText(bytes);
+  const text = yield* csvText(bytes);
   const header = findHeader(text);
   const source = sourceOf(header, options);
   const values = new ValueReader(header, source);
@@ -80,6 +80,8 @@ export function* readCsv(bytes: Uint8Array, options: ReadOptions): Steps<Reading
         throw incomplete;
       }
       if (!readRow) {
+        // Shifted columns would otherwise look like unclear times.
+        values.checkNotTooWide(rows[at], row);
         const clock = clockOf(header, rows.slice(at), options);
         remarks.push(...(clock.remark ? [clock.remark] : []));
         readRow = rowReader(clock, values, timeline);

@@ -1,7 +1,7 @@
 import { isSameTake } from '../../domain/formats/likeness';
 import type { RecordingWithSubject } from '../../types/model/recording';
 import type { PickedFile } from '../files/files';
-import type { Preview } from './previewFiles';
+import type { Preview, Readable } from './previewFiles';
 
 /** By the id of each file that repeats something: the stored recording, or the earlier file. */
 export function findCopies(previews: Preview[]): Map<string, RecordingWithSubject | PickedFile> {
@@ -17,4 +17,19 @@ export function findCopies(previews: Preview[]): Map<string, RecordingWithSubjec
     }
   }
   return copies;
+}
+
+/** The list without a file that has been stored. Its copies now repeat that recording. */
+export function afterImport(
+  previews: Preview[],
+  imported: Readable,
+  original: RecordingWithSubject,
+): Preview[] {
+  return previews
+    .filter(({ id }) => id !== imported.id)
+    .map(other =>
+      other.problem === null && isSameTake(other.likeness, imported.likeness)
+        ? { ...other, original }
+        : other,
+    );
 }
