@@ -24,9 +24,9 @@ export const EYE_COLOURS = [
 
 /** Highlights and heat keep away from the blue and orange that mean left and right. */
 export const maskColours = {
-  wire: '#8fe3ee',
+  wire: '#7ad3de',
   wireFill: '#141c28',
-  highlight: '#19d9b4',
+  highlight: '#00b8b8',
   /** From the least movement to the most. */
   heat: ['#7a3cf0', '#ff3d8b', '#fff056'],
 } as const;

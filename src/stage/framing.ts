@@ -10,11 +10,13 @@ interface Size {
 /** The room that a head needs, with its hair, an open jaw and the side labels. */
 const HEAD_METRES: Size = { width: 0.245, height: 0.285 };
 /** What the camera turns about: inside the head, level with the bridge of the nose. */
-const PIVOT = new Vector3(0, -0.008, -0.05);
+const PIVOT = new Vector3(0, -0.008, -0.04);
 /** A portrait's distance, from which a nose is not enlarged. */
 const DISTANCE_METRES = 0.85;
 /** A close view centres this much lower, between the eyes and the mouth. */
 const CLOSE_UP_DROP_METRES = 0.02;
+/** Tall controls stand on a dark fade, whose deepest part the chin also stays above. */
+const FADE_POINTS = 20;
 /** Very large text can leave no picture clear; the face then stands behind the controls. */
 const MIN_CLEAR_SHARE = 0.2;
 /** The background is seen through a wider lens than the face, or it would be one smear. */
@@ -29,7 +31,8 @@ export function frameHead(
   { top, bottom }: StageInsets,
   { yawDegrees, pitchDegrees, zoom }: Orbit,
 ): void {
-  const clear = Math.max(height - top - bottom, height * MIN_CLEAR_SHARE);
+  const faded = Math.min(FADE_POINTS, bottom / 8);
+  const clear = Math.max(height - top - bottom - faded, height * MIN_CLEAR_SHARE);
   const pointsPerMetre = zoom * Math.min(width / HEAD_METRES.width, clear / HEAD_METRES.height);
   camera.fov = 2 * MathUtils.radToDeg(Math.atan(height / 2 / pointsPerMetre / DISTANCE_METRES));
   camera.setViewOffset(width, height, 0, (height - clear) / 2 - top, width, height);

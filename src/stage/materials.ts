@@ -11,7 +11,12 @@ const SKIN_SCATTER = new Vector3(0.4, 0.18, 0.12);
 /** The rest, such as hair and lashes, belong to the realistic style. */
 const IN_EVERY_STYLE = ['skin', 'top', 'eyes', 'irises', 'teeth', 'tongue'];
 /** How much of its own colour a part keeps under the wireframe. */
-const WIREFRAME_SHARES: Record<string, number> = { skin: 0.06, top: 0.03, eyes: 0.01, irises: 0.7 };
+const WIREFRAME_SHARES: Record<string, number> = {
+  skin: 0.025,
+  top: 0.03,
+  eyes: 0.01,
+  irises: 0.7,
+};
 
 export function isDrawn({ name }: Part, { style, hiddenSide }: StageLook): boolean {
   return name === 'cap' ? hiddenSide !== null : style === 'avatar' || IN_EVERY_STYLE.includes(name);
@@ -48,6 +53,8 @@ export function dress(
   const values = {
     joints,
     colour: wire ? new Color(maskColours.wire) : colourOf(part, look),
+    // Edges and the cap come towards the camera, to win over the surfaces that they touch.
+    liftMetres: wire || name === 'cap' ? 0.001 : 0,
     colourMap: material.map,
     reliefMap: material.normalMap,
     reliefScale: material.normalScale,
@@ -84,9 +91,5 @@ export function dress(
     transparent: material.transparent || name === 'top',
     depthWrite: material.depthWrite,
     side: material.side,
-    // Edges must win over the surface that they lie on.
-    polygonOffset: look.style === 'wireframe',
-    polygonOffsetFactor: 1,
-    polygonOffsetUnits: 1,
   });
 }

@@ -6,6 +6,7 @@
 export const vertexShader = /* glsl */ `
 uniform mat4 joints[JOINT_COUNT];
 uniform vec3 colour;
+uniform float liftMetres;
 attribute vec4 skinIndex;
 attribute vec4 skinWeight;
 attribute float restX;
@@ -29,7 +30,7 @@ varying float vOpenness;
   // The heat map over the highlights, premultiplied.
   vec4 mark() {
     float inRegion = dot(_regions_a, highlighted[0]) + dot(_regions_b, highlighted[1]);
-    vec4 highlight = vec4(highlightColour, 1.0) * 0.55 * smoothstep(0.0, 1.0, inRegion);
+    vec4 highlight = vec4(highlightColour, 1.0) * 0.72 * smoothstep(0.0, 1.0, inRegion);
     float heat = min(travel * heatPerMetre, 1.0);
     vec3 warm = mix(heatColours[0], heatColours[1], smoothstep(0.15, 0.55, heat));
     vec3 hot = mix(warm, heatColours[2], smoothstep(0.55, 1.0, heat));
@@ -56,7 +57,7 @@ void main() {
   #ifdef MARKED
     vMark = mark();
   #endif
-  gl_Position = projectionMatrix * vec4(vPosition, 1.0);
+  gl_Position = projectionMatrix * vec4(vPosition - liftMetres * normalize(vPosition), 1.0);
 }`;
 
 export const fragmentShader = /* glsl */ `

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
 import type { Region } from '../../domain/locations';
@@ -27,6 +27,8 @@ interface Props extends Partial<Pick<StageLook, 'headStill' | 'heatFrom' | 'inse
   /** In place of the saved setting. */
   highlightedRegions?: readonly Region[];
   orbit?: Cell<Orbit>;
+  /** The wait for the mask is over, whether it was drawn or could not be. */
+  onShown?(): void;
 }
 
 const NO_INSETS: StageInsets = { top: 0, bottom: 0 };
@@ -64,6 +66,13 @@ export function MaskView(props: Props): ReactNode {
     link.setLook(look, mirrorMode);
   });
 
+  const reportShown = useEffectEvent(() => props.onShown?.());
+  useEffect(() => {
+    if (status !== 'loading') {
+      reportShown();
+    }
+  }, [status]);
+
   if (status === 'failed') {
     return <StageFailure insets={insets} onRetry={link.restart} />;
   }
@@ -90,7 +99,10 @@ export function MaskView(props: Props): ReactNode {
         <Badge
           glass
           icon="flip-horizontal"
-          label={`Mirror: ${MIRROR_MODE_NAMES[mirrorMode]}`}
+          accessible
+          role="status"
+          aria-label={`Mirror mode: ${MIRROR_MODE_NAMES[mirrorMode]}`}
+          label={MIRROR_MODE_NAMES[mirrorMode]}
           style={[styles.badge, { top: insets.top + space.xs }]}
         />
       )}
@@ -100,5 +112,5 @@ export function MaskView(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
-  badge: { position: 'absolute' },
+  badge: { position: 'absolute', left: space.sm },
 });

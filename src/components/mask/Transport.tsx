@@ -90,7 +90,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: palette.text,
   },
-  speed: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs },
+  speed: {
+    flexGrow: 1,
+    flexBasis: 2 * size.touch + space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.xs,
+  },
   slider: { flex: 1, minWidth: size.touch },
   speedText: { minWidth: size.touch, textAlign: 'right' },
 });

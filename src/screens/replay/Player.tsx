@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Sparkline } from '../../components/charts/Sparkline';
 import { MaskView } from '../../components/mask/MaskView';
 import { Transport } from '../../components/mask/Transport';
@@ -27,6 +28,7 @@ import { ViewControls, type ViewOptions } from './ViewControls';
 
 type Props = OpenedTake & RootStackParamList['Replay'];
 
+const SHORT_SCREEN_POINTS = 640;
 const PLAIN_VIEW: ViewOptions = { headStill: false, heatMap: false, orbitButtons: false };
 
 export function Player({ recording, take, atMs, raw, fromGrading }: Props): ReactNode {
@@ -45,6 +47,11 @@ export function Player({ recording, take, atMs, raw, fromGrading }: Props): Reac
     () => (options.heatMap ? restingValues(take) : null),
     [options.heatMap, take],
   );
+
+  // A short screen leaves plain facts to the edit sheet, and gives their room to the face.
+  const roomy = useWindowDimensions().height >= SHORT_SCREEN_POINTS;
+  const uneventful =
+    ['complete', 'imported'].includes(recording.status) && take.frameCount === recording.frameCount;
 
   const openSettings = (): void =>
     navigate('MaskSettings', { recordingId: recording.id, atMs: playback.timeMs.get() });
@@ -86,7 +93,7 @@ export function Player({ recording, take, atMs, raw, fromGrading }: Props): Reac
       <Transport playback={playback} take={take} caption={<ChartKey site={site} />}>
         <Sparkline take={take} indices={site.indices} />
       </Transport>
-      <RecordingFacts recording={recording} take={take} />
+      {(roomy || !uneventful) && <RecordingFacts recording={recording} take={take} />}
       <NextSteps recording={recording} offerGrading={!fromGrading} onEdit={playback.pause} />
     </PictureScreen>
   );
