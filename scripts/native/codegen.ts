@@ -94,6 +94,7 @@ function checkIos(): void {
   assert.deepEqual(
     captures(shapes, /\.(\w+)/g),
     LOCATIONS.map(({ key }) => key),
+    'FaceReading.swift must list the shapes in the order of the locations',
   );
 }
 

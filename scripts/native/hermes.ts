@@ -9,6 +9,7 @@ const HARMLESS: Record<string, string[]> = {
   fflate: ['Worker', 'TextDecoder'],
   '@cantoo/pdf-lib': ['TextDecoder', 'crypto'],
   '@cantoo/fontkit': ['TextDecoder', 'structuredClone', 'Buffer'],
+  '@exodus/bytes': ['TextDecoder', 'TransformStream', 'Buffer'],
   restructure: ['TextDecoder'],
 };
 
