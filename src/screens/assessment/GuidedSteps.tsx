@@ -57,7 +57,13 @@ export function GuidedSteps({
   return (
     <PictureScreen
       picture={insets => (
-        <MaskView feed={guide.maskFeed} facing="mirror" mirrorMode="off" insets={insets} />
+        <MaskView
+          feed={guide.maskFeed}
+          onShown={guide.maskShown}
+          facing="mirror"
+          mirrorMode="off"
+          insets={insets}
+        />
       )}
       top={
         <>

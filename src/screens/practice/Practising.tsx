@@ -43,6 +43,7 @@ export function Practising({ subject, exercises, startAtOnce }: Props): ReactNod
       picture={insets => (
         <MaskView
           feed={guide.maskFeed}
+          onShown={guide.maskShown}
           facing="mirror"
           mirrorMode={mirrored ? MIRRORING[subject.affectedSide] : 'off'}
           highlightedRegions={exercise ? REGIONS_IN_USE[exercise.expression] : NO_REGIONS}

@@ -18,6 +18,8 @@ export interface Guide {
   phase: Cell<Phase | null>;
   /** The live face, or the demonstration while there is one. */
   maskFeed: FrameFeed;
+  /** A step's clock starts only after this, so that no demonstration plays to a loading mask. */
+  maskShown(): void;
   /** How much of the phase, and of the whole step, has passed. */
   phaseShare(): number;
   stepShare(): number;
@@ -33,6 +35,7 @@ interface Running {
 export function createGuide(feed: FrameFeed): Guide {
   const phase = createCell<Phase | null>(null);
   let now: Running | null = null;
+  let shown = false;
 
   const shareOf = (tMs: number, startMs: number, endMs: number): number =>
     Math.min(1, (tMs - startMs) / (endMs - startMs));
@@ -42,6 +45,9 @@ export function createGuide(feed: FrameFeed): Guide {
   return {
     phase,
     phaseShare,
+    maskShown() {
+      shown = true;
+    },
     stepShare: () => (now ? shareOf(now.runner.tMs, -now.step.introMs, now.step.durationMs) : 0),
     maskFeed: {
       subscribe: listener =>
@@ -57,7 +63,7 @@ export function createGuide(feed: FrameFeed): Guide {
       const demonstrate = step.step === 'rest' ? null : demonstration(step.step, demonstrationSize);
       now = { step, runner, demonstrate };
       const unsubscribe = feed.subscribe((frame, timestampMs) => {
-        if (runner.advance(timestampMs, frame[TRACKED] === 1)) {
+        if (shown && runner.advance(timestampMs, frame[TRACKED] === 1)) {
           phase.set(runner.phase);
           onPhase(runner.phase);
         }

@@ -5,7 +5,7 @@ import { assessments, createAssessment } from '../database/assessments';
 import type { Database } from '../database/database';
 import { finishedSteps, measureStep } from './results';
 
-const WELL_TRACKED_SHARE = 0.8;
+const WELL_TRACKED_SHARE = 0.85;
 
 export interface BegunAssessment {
   id: string;

@@ -5,7 +5,7 @@ import type { FrameListener } from '../../../src/services/tracking/faceTracker';
 import { createSignal } from '../../../src/utils/signal';
 import { writePose, type FaceScript } from '../../standins/faceScript';
 
-function runSmile(script: FaceScript, frameMs: number) {
+function runSmile(script: FaceScript, frameMs: number, shownAtMs = 0) {
   const feed = createSignal<Parameters<FrameListener>>();
   const guide = createGuide(feed);
   const phases: string[] = [];
@@ -14,6 +14,9 @@ function runSmile(script: FaceScript, frameMs: number) {
   guide.run(PROTOCOL[3], { onPhase: ({ kind }) => phases.push(`${kind} ${tMs}`) });
   guide.maskFeed.subscribe(frame => drawn.set(tMs, frame[CHANNEL.mouthSmileLeft]));
   for (; tMs < 20_000; tMs += frameMs) {
+    if (tMs === shownAtMs) {
+      guide.maskShown();
+    }
     feed.emit(writePose(newFrame(), script(tMs)), 987_654 + tMs);
   }
   return { phases: phases.join(', '), drawn };
@@ -32,7 +35,8 @@ test.each([10, 100])('cues keep their times with a frame every %i ms', frameMs =
   );
 });
 
-test('the cues wait for a face', () => {
+test('the demonstration waits for the mask, and the cues for a face', () => {
+  expect(runSmile(() => ({}), 20, 1000).phases).toMatch(/^intro 1000, ready 4400/);
   expect(runSmile(tMs => (tMs < 5000 ? null : {}), 20).phases).toMatch(
     /^intro 0, ready 5000, move 6000/,
   );
