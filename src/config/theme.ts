@@ -33,6 +33,7 @@ export const gradients = {
   action: ['#FF6B9D', '#FF6B35'],
   mark: ['#FF6C9F', '#AE55F3'],
   fadeIn: ['rgba(0,0,0,0)', 'rgba(0,0,0,0.8)', 'rgba(0,0,0,0.96)'],
+  underTabBar: ['rgba(19,19,19,0)', 'rgba(19,19,19,0.85)', 'rgba(19,19,19,1)'],
   fadeOut: ['rgba(0,0,0,0.7)', 'rgba(0,0,0,0.45)', 'rgba(0,0,0,0)'],
 } as const;
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { palette, space } from '../../config/theme';
+import { gradients, palette, space } from '../../config/theme';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
+import { useServices } from '../../hooks/useServices';
 import { Header, type HeaderProps } from './Header';
 import { layout } from './layout';
 
@@ -26,6 +27,7 @@ export function Screen({
   children,
   ...header
 }: Props): ReactNode {
+  const { Gradient } = useServices();
   const { top } = useSafeAreaInsets();
   const bottom = useBottomSpace();
   return (
@@ -53,6 +55,13 @@ export function Screen({
       {footer ? (
         <View style={[layout.column, styles.footer, { paddingBottom: bottom }]}>{footer}</View>
       ) : null}
+      {header.leading === 'root' && (
+        <Gradient
+          colours={gradients.underTabBar}
+          direction="down"
+          style={[styles.fade, { height: bottom }]}
+        />
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -60,5 +69,6 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.screen },
   content: { flexGrow: 1, gap: space.md, paddingTop: space.md },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   footer: { gap: space.sm, paddingTop: space.sm },
 });
