@@ -66,7 +66,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
             ready.length === 0 ? null : (
               <View style={styles.choices}>
                 <FilingFields previews={ready} filing={filing} onChooseSubject={chooseSubject} />
-                {ready.length > 2 && (
+                {ready.length > 1 && (
                   <Toggle
                     label="Swap left and right in every file"
                     value={ready.every(({ options }) => options.swapSides)}

@@ -25,7 +25,7 @@ export interface Readable extends Candidate, Omit<Reading, 'take'>, TakeFacts {
   original: RecordingWithSubject | null;
 }
 
-export interface Unreadable extends Candidate {
+interface Unreadable extends Candidate {
   problem: ReadError;
 }
 

@@ -47,6 +47,7 @@ describe('Live Link Face', () => {
       expect(take.tracker.coupled).toEqual(['browOuterUp', 'eyeWide']);
       expect(read(csv.toLowerCase())).toEqual(take);
       expect(read(reversed(csv))).toEqual(take);
+      expect(read(csv.replace('Timecode,BlendShapeCount', 'time,other'))).toEqual(take);
 
       const unclear = reversed(csv).toUpperCase();
       expect(() => read(unclear)).toThrow(expect.objectContaining({ question: 'liveLinkHeader' }));

@@ -10,6 +10,7 @@ import { ReadError, type Reading } from './reading';
 /** What is known of the tool that wrote a CSV. */
 export interface CsvSource extends Pick<Reading, 'formatName' | 'sides' | 'sidesAdvice'> {
   tracker: Omit<TrackerProfile, 'unmeasured'>;
+  remark?: string;
   /** What an angle is multiplied by to give our degrees. */
   angleScale(channel: number): number;
   /** Channels that it may fill without seeing. A group is dead if none of it passes the level. */
@@ -51,6 +52,8 @@ const MEDIAPIPE: CsvSource = {
   },
 };
 
+const REORDERED = 'The columns are not in Live Link Face’s own order, so check the sides.';
+
 type Generation = NonNullable<ReadOptions['liveLinkHeader']>;
 
 function liveLinkFace(generation: Generation): CsvSource {
@@ -84,8 +87,9 @@ export function sourceOf(header: CsvHeader, options: ReadOptions): CsvSource {
     return RAW_ARKIT;
   }
   const byOrder = generationByOrder(header);
-  if (has('blendshapecount') || (has('timecode') && (byOrder || has('lefteyeyaw')))) {
-    // Either sign is enough, so a file may be reordered or change its case, but not both.
+  const signs = [byOrder, has('timecode'), has('lefteyeyaw')].filter(Boolean);
+  if (has('blendshapecount') || signs.length >= 2) {
+    // A file may be reordered or change its case, but not both.
     const generation = byOrder ?? generationByCase(header) ?? options.liveLinkHeader;
     if (!generation) {
       throw new ReadError(
@@ -93,7 +97,7 @@ export function sourceOf(header: CsvHeader, options: ReadOptions): CsvSource {
         { place: `row ${header.row}`, question: 'liveLinkHeader' },
       );
     }
-    return liveLinkFace(generation);
+    return { ...liveLinkFace(generation), remark: byOrder ? undefined : REORDERED };
   }
   const lacksOnlyTongue = !has('tongueout') && header.locations.length === LOCATION_COUNT - 1;
   return lacksOnlyTongue || (has('neutral') && has('cheekpuff')) ? MEDIAPIPE : PLAIN;

@@ -61,7 +61,7 @@ export function* readCsv(bytes: Uint8Array, options: ReadOptions): Steps<Reading
   const source = sourceOf(header, options);
   const values = new ValueReader(header, source);
   const timeline = new Timeline('row');
-  const remarks: string[] = [];
+  const remarks = [source.remark];
   let readRow: ReturnType<typeof rowReader> | undefined;
   let incomplete: IncompleteRow | undefined;
   let row = 0;
@@ -83,7 +83,7 @@ export function* readCsv(bytes: Uint8Array, options: ReadOptions): Steps<Reading
         // Shifted columns would otherwise look like unclear times.
         values.checkNotTooWide(rows[at], row);
         const clock = clockOf(header, rows.slice(at), options);
-        remarks.push(...(clock.remark ? [clock.remark] : []));
+        remarks.push(clock.remark);
         readRow = rowReader(clock, values, timeline);
       }
       try {
@@ -109,7 +109,7 @@ export function* readCsv(bytes: Uint8Array, options: ReadOptions): Steps<Reading
     formatName,
     sides,
     sidesAdvice,
-    remarks: [...remarks, ...timeRemarks],
+    remarks: [...remarks, ...timeRemarks].filter(remark => remark !== undefined),
     labels: {},
   };
 }
