@@ -23,13 +23,8 @@ export function checkBundle(platform: 'ios' | 'android'): string {
   assert(paths.includes('App.tsx'), `${bundle}.map does not list App.tsx`);
   const strays = paths.filter(path => FORBIDDEN.test(path));
   assert(strays.length === 0, `${bundle} holds ${strays.join(', ')}`);
-  const lacking = new Set(
-    paths.flatMap((path, at) => lackingInHermes(path, map.sourcesContent[at])),
-  );
-  assert(
-    lacking.size === 0,
-    `Hermes lacks ${[...lacking].join(', ')}: see scripts/native/hermes.ts`,
-  );
+  const lacking = lackingInHermes(paths, map.sourcesContent);
+  assert(lacking.length === 0, `Hermes lacks ${lacking.join(', ')}: see scripts/native/hermes.ts`);
 
   run(HERMESC, '-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle);
   const megabytes = (statSync(`${bundle}.hbc`).size / 1e6).toFixed(1);

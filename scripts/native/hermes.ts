@@ -1,23 +1,38 @@
-/** Uses of what browsers and Node have, and Hermes with React Native does not. */
-const LACKING =
-  /\bnew (TextDecoder|Worker|(?:Readable|Writable|Transform|Compression)Stream)\(|\b(structuredClone|AbortSignal\.(?:timeout|any))\(|\b(Buffer|WebAssembly|localStorage)\.\w+\(|\b(crypto)\.(?:getRandomValues|randomUUID|subtle)|\.(toSorted|throwIfAborted)\(|\b(Intl\.(?:ListFormat|PluralRules|RelativeTimeFormat|Segmenter))\b/g;
+import { captures } from './tools';
 
-/** Each was read: it is behind a check, in a part that the app never calls, or supplied first. */
+/** Uses of what browsers and Node have, and Hermes with React Native does not. */
+const LACKING = [
+  /\bnew (TextDecoder|Worker|(?:Readable|Writable|Transform|Compression)Stream)\(/g,
+  /\b(structuredClone|AbortSignal\.timeout|AbortSignal\.any)\(/g,
+  /\b(Buffer|WebAssembly|localStorage)\.\w+\(/g,
+  /\b(crypto)\.(?:getRandomValues|randomUUID|subtle)/g,
+  /\.(toSorted|throwIfAborted)\(/g,
+  /\b(Intl\.(?:ListFormat|PluralRules|RelativeTimeFormat|Segmenter))\b/g,
+];
+
+/** Each was read: it is the library's own, behind a check, or in a part that the app never calls. */
 const HARMLESS: Record<string, string[]> = {
   'react-native': ['structuredClone'],
   'react-hook-form': ['crypto'],
   fflate: ['Worker', 'TextDecoder'],
-  '@cantoo/pdf-lib': ['TextDecoder', 'crypto'],
-  '@cantoo/fontkit': ['TextDecoder', 'structuredClone', 'Buffer'],
+  '@cantoo/pdf-lib': ['crypto'],
+  '@cantoo/fontkit': ['Buffer'],
   '@exodus/bytes': ['TextDecoder', 'TransformStream', 'Buffer'],
-  restructure: ['TextDecoder'],
 };
 
-export function lackingInHermes(path: string, source: string): string[] {
-  const owner = path.match(/.*node_modules\/((?:@[^/]+\/)?[^/]+)/)?.[1] ?? path;
-  const code = source.replace(/^\s*(\/\/|\/?\*).*/gm, '');
-  return [...code.matchAll(LACKING)]
-    .map(match => match.slice(1).find(Boolean)!)
-    .filter(name => !HARMLESS[owner]?.includes(name))
-    .map(name => `${name} in ${owner}`);
+/** These do need what they use, so the report's code must supply it, with `??=`. */
+const OF_THE_REPORT = ['@cantoo/pdf-lib', '@cantoo/fontkit', 'restructure'];
+
+export function lackingInHermes(paths: string[], sources: string[]): string[] {
+  const report = sources.filter((_, at) => paths[at].startsWith('src/services/report/'));
+  const supplied = captures(report.join(), /\.(\w+) \?\?=/g);
+  const uses = paths.flatMap((path, at) => {
+    const owner = path.match(/.*node_modules\/((?:@[^/]+\/)?[^/]+)/)?.[1] ?? path;
+    const code = sources[at].replace(/^\s*(\/\/|\/?\*).*/gm, '');
+    return LACKING.flatMap(pattern => captures(code, pattern))
+      .filter(name => !HARMLESS[owner]?.includes(name))
+      .filter(name => !(OF_THE_REPORT.includes(owner) && supplied.includes(name)))
+      .map(name => `${name} in ${owner}`);
+  });
+  return [...new Set(uses)];
 }
