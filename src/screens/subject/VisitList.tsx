@@ -14,7 +14,7 @@ const AT_A_TIME = 12;
 
 function describeVisit({ finishedAt, skipped }: Assessment, gradings: Grading[]): string {
   const scores = gradings.map(
-    ({ composite, gradedSide }) => `${formatScore(composite)} ${gradedSide}`,
+    ({ composite, gradedSide }) => `${formatScore(composite)} (${gradedSide})`,
   );
   return [
     finishedAt === null && 'Unfinished',

@@ -1,5 +1,11 @@
 import type { ExpressionResult, Figure } from '../../domain/assessment/results';
-import { figureText, leadText, percentText } from '../../domain/assessment/wording';
+import {
+  LEAST_DIFFERENCE,
+  LEAST_LAG_MS,
+  figureText,
+  leadText,
+  percentText,
+} from '../../domain/assessment/wording';
 import { EXPRESSION_NAMES } from '../../domain/expressions';
 import { PAIR, type BySide } from '../../domain/locations';
 
@@ -36,10 +42,11 @@ function barsOf({ left, right }: BySide<Figure>): ResultRow['sides'] {
 /** Without one affected side there is no excess, so the location that moved most is shown. */
 function synkinesisCell({ synkinesis, synkinesisAt, watched }: ExpressionResult): Cell {
   if (synkinesis !== 'noAffectedSide') {
-    return cellOf(synkinesis, excess => ({
-      figure: figureText(excess),
-      words: synkinesisAt && excess >= 0.005 ? PAIR[synkinesisAt].label : undefined,
-    }));
+    return cellOf(synkinesis, excess =>
+      synkinesisAt && excess >= LEAST_DIFFERENCE
+        ? { figure: figureText(excess), words: PAIR[synkinesisAt].label }
+        : { words: `under ${LEAST_DIFFERENCE}` },
+    );
   }
   const sizes = watched.map(({ excursion }) => Math.max(excursion.left, excursion.right));
   const { pair, excursion } = watched[sizes.indexOf(Math.max(...sizes))];
@@ -61,10 +68,14 @@ export function resultRows(result: ExpressionResult): ResultRow[] {
     pucker
       ? cellOf(result.sizeSpeedPerS, speed => ({ figure: figureText(speed, 1) }))
       : { speeds: peakSpeedPerS },
-    cellOf(result.leftLagMs, lagMs => ({
-      figure: `${Math.round(Math.abs(lagMs))} ms`,
-      words: `${lagMs > 0 ? 'left' : 'right'} later`,
-    })),
+    cellOf(result.leftLagMs, lagMs =>
+      Math.abs(lagMs) < LEAST_LAG_MS
+        ? { words: 'within a frame' }
+        : {
+            figure: `${Math.round(Math.abs(lagMs))} ms`,
+            words: `${lagMs > 0 ? 'left' : 'right'} later`,
+          },
+    ),
     synkinesisCell(result),
   ];
   const sides = pucker

@@ -1,4 +1,4 @@
-import './textDecoder';
+import './polyfills';
 import { create, type Font } from '@cantoo/fontkit';
 import type { PDFDocument, PDFFont } from '@cantoo/pdf-lib';
 

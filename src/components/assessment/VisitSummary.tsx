@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ExpressionResult } from '../../domain/assessment/results';
+import {
+  SHORT_NAMES,
+  describeMovement,
+  figureText,
+  leadText,
+  ratioBasis,
+} from '../../domain/assessment/wording';
+import { EXPRESSIONS } from '../../domain/expressions';
+import { numberOf } from '../../domain/measures/figure';
+import { hasUncheckedSides } from '../../domain/progress/visits';
+import type { AssessmentResults } from '../../types/model/assessment';
+import { SideBars } from '../charts/SideBars';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+
+function ExpressionLine({ result }: { result: ExpressionResult }): ReactNode {
+  const name = SHORT_NAMES[result.expression];
+  const eyes = result.expression === 'eyeClosure';
+  const { left, right } = eyes ? result.reached : result.excursion;
+  const barred = typeof left === 'number';
+  const brief = barred && (eyes || typeof result.ratio === 'number');
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${name}. ${describeMovement(result)}`}
+      style={layout.spread}
+    >
+      <Text variant="small" style={styles.name}>
+        {name}
+      </Text>
+      {barred && (
+        <View style={[layout.row, styles.measured]}>
+          <View style={styles.bars}>
+            <SideBars label={name} left={left} right={numberOf(right)} />
+          </View>
+          <Text variant="label" tabular style={styles.figure}>
+            {eyes ? `${figureText(left)} / ${figureText(right)}` : brief && leadText(result)}
+          </Text>
+        </View>
+      )}
+      {!brief && (
+        <Text variant="caption" colour="secondary" style={styles.figure}>
+          {leadText(result)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** A line for each expression, for a card. */
+export function VisitSummary({ results }: { results: AssessmentResults }): ReactNode {
+  return (
+    <>
+      {EXPRESSIONS.map(expression => (
+        <ExpressionLine key={expression} result={results.expressions[expression]} />
+      ))}
+      <Text variant="caption" colour="secondary">
+        <Text variant="caption" colour="left">
+          Left
+        </Text>{' '}
+        bar above{' '}
+        <Text variant="caption" colour="right">
+          right
+        </Text>
+        . {ratioBasis(results.subject.affectedSide)}; for the eyes, the level reached, left / right.
+        {hasUncheckedSides(results) && ' Sides unchecked.'}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { minWidth: '33%' },
+  measured: { flexGrow: 1, maxWidth: '100%' },
+  bars: { flexGrow: 1, minWidth: 56 },
+  figure: { minWidth: 84, flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
+});
