@@ -4,6 +4,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { floatingShadow, palette, radius, size, space } from '../../config/theme';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
 import { useCell } from '../../hooks/useCell';
+import { useLongWork } from '../../hooks/useLongWork';
 import { latestToast } from '../../utils/toast';
 import { layout } from './layout';
 import { ToneIcon } from './Notice';
@@ -11,9 +12,10 @@ import { Text } from './Text';
 
 function ToastBody(): ReactNode {
   const latest = useCell(latestToast);
+  const { busy } = useLongWork();
   return (
     latest && (
-      <View role="status" style={[layout.row, styles.toast]}>
+      <View role="status" style={[layout.row, styles.toast, busy && styles.abovePill]}>
         <ToneIcon tone={latest.tone} />
         <Text variant="small" style={layout.shrink}>
           {latest.text}
@@ -50,6 +52,7 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  abovePill: { marginBottom: size.tabBar + space.sm },
   toast: {
     maxWidth: '90%',
     paddingHorizontal: space.lg,
