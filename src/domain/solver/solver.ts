@@ -1,31 +1,61 @@
-import { CHANNEL, CHANNEL_KEYS, TRACKED, cleanFrame, type Frame } from '../frame';
-import { PAIR, SIDES } from '../locations';
-import { alignHead, newHead } from './head';
-import { SIDE_POINTS } from './points';
+import { CHANNEL, CHANNEL_COUNT, TRACKED, cleanFrame, type Frame } from '../frame';
+import { LOCATIONS, type PairKey, type UnpairedKey } from '../locations';
+import type { TrackerProfile } from '../take';
+import { solveBrows } from './brows';
+import { solveEye } from './eyes';
+import { fitterTo, newHead, readHead } from './head';
+import { MODEL_FAULTS } from './models';
+import { solveMouth } from './mouth';
 import type { Rest } from './restingFace';
-import type { Sighting } from './sighting';
+import type { LandmarkModel, Sighting } from './sighting';
 
-export const UNMEASURED = CHANNEL_KEYS.filter(
-  key => !/^(eyeBlink|browOuterUp|mouthSmile|head)/.test(key),
-);
+/** These hardly move the landmarks, or move them just as another location does. */
+const UNSEEN = new Set<string>([
+  'cheekPuff',
+  'cheekSquint',
+  'jawForward',
+  'mouthDimple',
+  'mouthLowerDown',
+  'mouthPress',
+  'mouthShrugUpper',
+  'noseSneer',
+  'tongueOut',
+] satisfies (PairKey | UnpairedKey)[]);
 
+export const SOLVER_LIMITS: Pick<TrackerProfile, 'unmeasured' | 'coupled'> = {
+  unmeasured: LOCATIONS.filter(({ key, pair }) => UNSEEN.has(pair ?? key)).map(({ key }) => key),
+  coupled: ['mouthUpperUp'],
+};
+
+/** Small changes of the lips' shape, with no sides to confuse: blend shapes are steadier there. */
+const FROM_BLEND_SHAPES = [CHANNEL.mouthRollLower, CHANNEL.mouthRollUpper, CHANNEL.mouthShrugLower];
+
+/** Writes a sighting's values and angles into a frame. Senseless landmarks leave it untracked. */
 export type Solver = (sighting: Sighting, frame: Frame) => void;
 
-export function createSolver(rest: Rest): Solver {
+export function createSolver(rest: Rest, model: LandmarkModel): Solver {
+  const faults = MODEL_FAULTS[model];
   const head = newHead();
-  const rise = (point: number): number => head.points[point * 3 + 1] - rest.points[point * 3 + 1];
+  const face = { head, rest };
+  const fit = fitterTo(rest.points);
+
   return (sighting, frame) => {
-    alignHead(sighting, head);
-    for (const side of SIDES) {
-      const { upperLid, lowerLid, brow, corner } = SIDE_POINTS[side];
-      frame[PAIR.eyeBlink[side]] = (rise(lowerLid) - rise(upperLid)) / rest.geometry.lidGapMm[side];
-      frame[PAIR.browOuterUp[side]] = rise(brow) / 8;
-      frame[PAIR.mouthSmile[side]] = rise(corner) / 10;
+    readHead(sighting, head);
+    fit(head);
+    frame.fill(0, 0, CHANNEL_COUNT);
+    solveEye(face, 'left', faults, frame);
+    solveEye(face, 'right', faults, frame);
+    solveBrows(face, faults, frame);
+    solveMouth(face, frame);
+
+    const { blendShapes, headPose = head } = sighting;
+    for (let i = 0; blendShapes && i < FROM_BLEND_SHAPES.length; i++) {
+      const at = FROM_BLEND_SHAPES[i];
+      frame[at] = blendShapes[at + 1] - rest.blendShapes[at + 1];
     }
-    const pose = sighting.headPose ?? head;
-    frame[CHANNEL.headPitch] = pose.pitch;
-    frame[CHANNEL.headYaw] = pose.yaw;
-    frame[CHANNEL.headRoll] = pose.roll;
+    frame[CHANNEL.headPitch] = headPose.pitch;
+    frame[CHANNEL.headYaw] = headPose.yaw;
+    frame[CHANNEL.headRoll] = headPose.roll;
     frame[TRACKED] = 1;
     cleanFrame(frame);
   };

@@ -1,6 +1,8 @@
 import type { Frame } from '../../domain/frame';
+import type { RestProgress } from '../../domain/solver/restTaker';
 import type { TrackerProfile } from '../../domain/take';
 import type { Interruption, RestGeometry } from '../../types/model/recording';
+import type { Cell } from '../../utils/cell';
 import type { Unsubscribe } from '../../utils/signal';
 
 export type CameraPermission = 'granted' | 'denied' | 'undetermined';
@@ -13,10 +15,16 @@ export interface FrameFeed {
   subscribe(listener: FrameListener): Unsubscribe;
 }
 
+/** Whose resting face is being taken, or is in use once the share is 1. */
+export interface RestState extends RestProgress {
+  subjectId: string | null;
+}
+
 /** Offered by trackers that measure movement from the person's own resting face. */
 export interface RestingFace {
+  state: Cell<RestState>;
   /** Forgets the last resting face and takes a new one. Frames are untracked until it is done. */
-  take(onProgress: (share: number) => void, signal: AbortSignal): Promise<void>;
+  take(subjectId: string | null): void;
   /** Of the resting face in use, if there is one. */
   geometry(): RestGeometry | null;
 }

@@ -1,38 +1,60 @@
 import { markUntracked, newFrame } from '../../domain/frame';
-import { restOf, type Rest } from '../../domain/solver/restingFace';
+import { restGeometry } from '../../domain/solver/restingFace';
+import { createRestTaker, type RestTaker } from '../../domain/solver/restTaker';
 import type { LandmarkModel, Sighting } from '../../domain/solver/sighting';
-import { UNMEASURED, createSolver, type Solver } from '../../domain/solver/solver';
+import { SOLVER_LIMITS, createSolver, type Solver } from '../../domain/solver/solver';
+import type { RestGeometry } from '../../types/model/recording';
+import { createCell } from '../../utils/cell';
 import { createSignal, type Unsubscribe } from '../../utils/signal';
-import type { FaceTracker, FrameListener } from './faceTracker';
-
-/** The sighting is lent, and null while no face is found. */
-export type SightingListener = (sighting: Sighting | null, timestampMs: number) => void;
+import type { FaceTracker, FrameListener, RestState } from './faceTracker';
 
 /** A camera that finds landmarks and leaves their meaning to the solver. */
 export interface LandmarkSource extends Omit<FaceTracker, 'profile' | 'restingFace' | 'onFrame'> {
   id: string;
   name: string;
   model: LandmarkModel;
-  onSighting(listener: SightingListener): Unsubscribe;
+  /** The sighting is lent, and null while no face is found. */
+  onSighting(listener: (sighting: Sighting | null, timestampMs: number) => void): Unsubscribe;
 }
+
+/** A camera that starts this long after it last saw a face starts a new visit. */
+const VISIT_GAP_MS = 5 * 60 * 1000;
+/** The guide's progress moves in this many steps, so that it does not render for every frame. */
+const PROGRESS_STEPS = 8;
 
 export function createLandmarkTracker(source: LandmarkSource): FaceTracker {
   const { id, name, model, onSighting, ...camera } = source;
   const frames = createSignal<Parameters<FrameListener>>();
   const frame = newFrame();
-  let rest: Rest | null = null;
-  let solve: Solver | null = null;
-  let taken: (() => void) | null = null;
+  const state = createCell<RestState>({ subjectId: null, advice: 'noFace', share: 0 });
+  let watch: RestTaker = createRestTaker();
+  let taken: { solve: Solver; geometry: RestGeometry } | null = null;
+  let lastSeenAt = 0;
+
+  function take(subjectId: string | null): void {
+    taken = null;
+    watch = createRestTaker();
+    state.set({ subjectId, advice: 'noFace', share: 0 });
+  }
+
+  function watchForRest(sighting: Sighting | null, timestampMs: number): void {
+    const { advice, rest, ...progress } = watch(sighting, timestampMs);
+    const share = Math.floor(progress.share * PROGRESS_STEPS) / PROGRESS_STEPS;
+    if (rest) {
+      taken = { solve: createSolver(rest, model), geometry: restGeometry(rest) };
+    }
+    if (advice !== state.get().advice || share !== state.get().share) {
+      state.set({ ...state.get(), advice, share });
+    }
+  }
 
   onSighting((sighting, timestampMs) => {
-    if (sighting && taken) {
-      rest = restOf(sighting);
-      solve = createSolver(rest);
-      taken();
-      taken = null;
+    if (!taken) {
+      watchForRest(sighting, timestampMs);
     }
-    if (sighting && solve) {
-      solve(sighting, frame);
+    if (sighting && taken) {
+      taken.solve(sighting, frame);
+      lastSeenAt = Date.now();
     } else {
       markUntracked(frame);
     }
@@ -41,16 +63,14 @@ export function createLandmarkTracker(source: LandmarkSource): FaceTracker {
 
   return {
     ...camera,
-    profile: { id, name, unmeasured: UNMEASURED, coupled: [] },
+    profile: { id, name, ...SOLVER_LIMITS },
+    restingFace: { state, take, geometry: () => taken?.geometry ?? null },
     onFrame: frames.subscribe,
-    restingFace: {
-      geometry: () => rest?.geometry ?? null,
-      take() {
-        rest = solve = null;
-        return new Promise(resolve => {
-          taken = resolve;
-        });
-      },
+    start() {
+      if (Math.abs(Date.now() - lastSeenAt) > VISIT_GAP_MS) {
+        take(state.get().subjectId);
+      }
+      return camera.start();
     },
   };
 }

@@ -1,0 +1,32 @@
+import type { BySide } from '../locations';
+import type { LandmarkModel } from './sighting';
+
+/** The measured faults of a landmark model, which the solver undoes. */
+export interface ModelFaults {
+  /** The gap that it still reports between shut lids. */
+  shutGapMm: BySide<number>;
+  /** How closed it reports an eye that is half closed. */
+  halfClosure: number;
+  /** What a still lid or brow seems to do, as a share of what the other one does. */
+  lidLeak: number;
+  browLeak: number;
+}
+
+/** Leaks are set below what was measured, so that undoing one does not eat a weak side's movement. */
+export const MODEL_FAULTS: Record<LandmarkModel, ModelFaults> = {
+  faceMesh: { shutGapMm: { left: 1.1, right: 0.5 }, halfClosure: 0.36, lidLeak: 0, browLeak: 0 },
+  landmarker: {
+    shutGapMm: { left: 1.1, right: 1.1 },
+    halfClosure: 0.5,
+    lidLeak: 0.3,
+    browLeak: 0.14,
+  },
+};
+
+/**
+ * One side's own movement, where a model mixes the two. It is linear: equal sides stay as they are,
+ * and there is no threshold for a small movement to fall under.
+ */
+export function unmix(own: number, other: number, leak: number): number {
+  return (own - leak * other) / (1 - leak);
+}
