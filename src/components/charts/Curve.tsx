@@ -18,7 +18,7 @@ export function strokeStyle({
   return {
     stroke: colour,
     strokeDasharray: dashes,
-    strokeWidth: faint ? 5 : 2,
+    strokeWidth: faint ? 4 : 2,
     strokeOpacity: faint ? 0.45 : 1,
     strokeLinejoin: 'round',
   };

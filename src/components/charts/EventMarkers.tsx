@@ -1,7 +1,9 @@
 import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Circle, Line, Text as SvgText } from 'react-native-svg';
-import { fonts, palette } from '../../config/theme';
+import { fonts, palette, space } from '../../config/theme';
 import { formatDate } from '../../utils/format';
+import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { xIn, type Area } from './area';
 
@@ -52,10 +54,17 @@ export function EventMarkers({ area, events }: Props & { area: Area }): ReactNod
 }
 
 export function EventKey({ events }: Props): ReactNode {
-  return events.map(({ at, label }, order) => (
-    <Text key={order} variant="caption" colour="secondary">
-      <Text variant="caption">{order + 1}</Text>
-      {`  ${label}, ${formatDate(at)}`}
-    </Text>
-  ));
+  return (
+    <View style={styles.key}>
+      {events.map(({ at, label }, order) => (
+        <Text key={order} variant="caption" colour="secondary" style={layout.shrink}>
+          <Text variant="tag">{order + 1}</Text> {label}, {formatDate(at)}
+        </Text>
+      ))}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  key: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+});

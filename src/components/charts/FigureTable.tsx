@@ -3,7 +3,6 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { space, type Colour } from '../../config/theme';
 import { SIDES, SIDE_NAMES } from '../../domain/locations';
 import type { FigureRow } from '../../domain/measures/figure';
-import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 
 export interface Column {
@@ -13,6 +12,8 @@ export interface Column {
 
 interface Props {
   label: string;
+  /** Stands over the rows' labels, in place of the table's own. */
+  heading?: string;
   columns: readonly Column[];
   rows: readonly FigureRow[];
 }
@@ -51,13 +52,15 @@ export function useColumnWidth(count: number): number {
   return Math.min((count > 2 ? 56 : 72) * fontScale, (width - 4 * space.gutter) / count);
 }
 
-export function FigureTable({ label, columns, rows }: Props): ReactNode {
+export function FigureTable({ label, heading = label, columns, rows }: Props): ReactNode {
   const width = useColumnWidth(columns.length);
+  // A label wraps beside its figures, and takes a line of its own when a word no longer fits.
+  const labelStyle = [styles.label, { flexBasis: 72 * useWindowDimensions().fontScale }];
   return (
     <View role="table" aria-label={label} style={styles.table}>
       <View role="row" style={styles.row}>
-        <Text role="columnheader" variant="caption" colour="secondary" style={layout.shrink}>
-          {label}
+        <Text role="columnheader" variant="caption" colour="secondary" style={labelStyle}>
+          {heading}
         </Text>
         <View style={styles.cells}>
           {columns.map(({ name, colour = 'secondary' }) => (
@@ -81,7 +84,7 @@ export function FigureTable({ label, columns, rows }: Props): ReactNode {
           aria-label={`${row.label}: ${row.cells.map((cell, at) => `${columns[at].name} ${cell}`).join(', ')}`}
           style={styles.row}
         >
-          <Text role="rowheader" variant="small" style={layout.shrink}>
+          <Text role="rowheader" variant="small" style={labelStyle}>
             {row.label}
           </Text>
           <View style={styles.cells}>
@@ -98,6 +101,7 @@ export function FigureTable({ label, columns, rows }: Props): ReactNode {
 const styles = StyleSheet.create({
   table: { gap: space.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  label: { flexGrow: 1, minWidth: 'auto' },
   cells: { maxWidth: '100%', marginLeft: 'auto', flexDirection: 'row', alignItems: 'center' },
   cell: { flexShrink: 0, paddingLeft: space.sm, textAlign: 'right' },
 });

@@ -76,8 +76,8 @@ export function Plot({
                   style={[
                     styles.y,
                     {
-                      width: gutter,
-                      left: -gutter - space.xs,
+                      width: gutter + space.md,
+                      left: -gutter - space.lg,
                       top: yIn(area, tick.at) - lineHeight / 2,
                     },
                   ]}

@@ -1,25 +1,22 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { timeTicks } from '../../domain/charts/ticks';
-import { highestMs, readAt, timelineOf } from '../../domain/charts/timeline';
+import { highestMs, readAt } from '../../domain/charts/timeline';
 import { figureText, secondsText } from '../../domain/measures/figure';
 import type { Site } from '../../domain/measures/sites';
 import type { Span } from '../../domain/measures/trace';
-import type { Take } from '../../domain/take';
 import type { AffectedSide } from '../../types/model/subject';
 import { ChartButtons } from './ChartButtons';
 import { Legend } from './Legend';
 import { Plot } from './Plot';
 import { ReadOutSurface } from './ReadOutSurface';
-import { LINE_NAMES, describeTimeline } from './spoken';
+import { LINE_NAMES } from './spoken';
 import { SIDE_STROKES } from './strokes';
 import { TimelineDrawing } from './TimelineDrawing';
 import { useChartView } from './useChartView';
+import { useLayers, type Layered } from './useLayers';
 
-interface Props {
-  take: Take;
-  /** Drawn faintly behind. It is then called A, and `take` B. */
-  behind?: Take;
+interface Props extends Layered {
   site: Site;
   affectedSide?: AffectedSide;
   /** Shown as bars along the top: blinks, or repetitions. */
@@ -30,27 +27,9 @@ interface Props {
 const Y_TICKS = [0, 0.5, 1].map(at => ({ at, label: String(at) }));
 
 /** A location against time. Its legend reads out one moment, which starts as the peak. */
-export function TakeChart({ take, behind, site, affectedSide, marks, onRead }: Props): ReactNode {
-  const layers = useMemo(
-    () =>
-      (behind ? [behind, take] : [take]).map((each, order) => {
-        const timeline = timelineOf(each, site.indices);
-        const prefix = behind ? `${'AB'[order]}: ` : '';
-        return {
-          timeline,
-          prefix,
-          faint: behind && order === 0,
-          summary: prefix + describeTimeline(timeline),
-        };
-      }),
-    [take, behind, site],
-  );
-  const peakMs = useMemo(() => highestMs(layers[layers.length - 1].timeline), [layers]);
-  const view = useChartView(
-    Math.max(1, ...layers.map(layer => layer.timeline.durationMs)),
-    peakMs,
-    onRead,
-  );
+export function TakeChart({ site, affectedSide, marks, onRead, ...takes }: Props): ReactNode {
+  const { layers, durationMs, summary } = useLayers(takes, site.indices);
+  const view = useChartView(durationMs, highestMs(layers[layers.length - 1].timeline), onRead);
 
   const legends = layers.map(({ timeline, prefix, faint }) =>
     readAt(timeline, view.cursorMs).map((figure, line) => {
@@ -75,7 +54,7 @@ export function TakeChart({ take, behind, site, affectedSide, marks, onRead }: P
         <Legend key={order} entries={entries} />
       ))}
       <Plot
-        summary={[`Chart of ${site.label}.`, ...layers.map(layer => layer.summary)].join(' ')}
+        summary={`Chart of ${summary}`}
         height={150}
         x={[view.window.startMs, view.window.endMs]}
         y={[0, 1]}

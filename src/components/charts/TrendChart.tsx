@@ -1,4 +1,6 @@
-import { differenceInDays, format as formatTime, isSameDay } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { format as formatTime } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
@@ -30,17 +32,24 @@ interface Props {
   format?(value: number): string;
   /** Shows the shape alone, for someone who would rather not see numbers. */
   hideValues?: boolean;
+  /** For a chart that stands by another with the same events. */
+  hideEventKey?: boolean;
 }
 
 const shortNumber = (value: number): string => String(Number(value.toFixed(2)));
 
-/** Labels the visits' own dates, as many as fit. */
-function dateTicks(dates: number[], [from, to]: Range, room: number): Tick[] {
-  const withinYear = differenceInDays(to, from) < 365 ? 'd MMM' : 'MMM ’yy';
-  const kept = spacedOut(dates, (to - from) / room);
+/** Labels as many of the visits' own dates as fit, then events that stand clear of every visit. */
+function dateTicks(visits: number[], events: number[], [from, to]: Range, room: number): Tick[] {
+  const pattern = differenceInDays(to, from) < 365 ? 'd MMM' : 'MMM ’yy';
+  const least = (to - from) / room;
+  const clear = events.filter(at => visits.every(visit => Math.abs(visit - at) >= least));
+  const kept = spacedOut(
+    [...visits, ...clear].sort((a, b) => a - b),
+    least,
+  );
   return kept.map((at, order) => ({
     at,
-    label: formatTime(at, order > 0 && isSameDay(at, kept[order - 1]) ? 'HH:mm' : withinYear),
+    label: formatTime(at, order > 0 && isSameDay(at, kept[order - 1]) ? 'HH:mm' : pattern),
   }));
 }
 
@@ -52,6 +61,7 @@ export function TrendChart({
   events = [],
   format = shortNumber,
   hideValues,
+  hideEventKey,
 }: Props): ReactNode {
   const points = inDateOrder(series.flatMap(each => each.points));
   if (points.length === 0) {
@@ -59,11 +69,8 @@ export function TrendChart({
   }
   const drawn = series.map((each, order) => ({ ...each, stroke: seriesStroke(each.side, order) }));
   const numbered = inDateOrder(events);
-  const dates = inDateOrder([
-    ...points,
-    ...numbered.slice(0, 1).filter(({ at }) => at < points[0].at),
-  ]).map(({ at }) => at);
-  const x = dateRange([...dates, ...events.map(event => event.at)]);
+  const [visitDates, eventDates] = [points, numbered].map(dated => dated.map(({ at }) => at));
+  const x = dateRange([...visitDates, ...eventDates]);
   const y = widened(
     domain,
     points.map(point => point.value),
@@ -81,7 +88,7 @@ export function TrendChart({
         height={124}
         x={x}
         y={y}
-        xTicks={room => dateTicks(dates, x, room)}
+        xTicks={room => dateTicks(visitDates, eventDates, x, room)}
         yTicks={spacedOut(levels, (y[1] - y[0]) / 7).map(at => ({ at, label: format(at) }))}
       >
         {area => (
@@ -105,7 +112,7 @@ export function TrendChart({
           </>
         )}
       </Plot>
-      <EventKey events={numbered} />
+      {!hideEventKey && events.length > 0 && <EventKey events={numbered} />}
       {linesByTracker(points).length > 1 && (
         <Text variant="caption" colour="secondary">
           Points from different trackers are not joined: their figures cannot be compared.

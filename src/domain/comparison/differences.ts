@@ -89,16 +89,22 @@ export function movementDifferences(both: Both<ExpressionResult>): FigureRow[] {
   ];
 }
 
+/** How much later the side that B's ratio is of started than the other. */
+function lagRow(both: Both<ExpressionResult>): FigureRow {
+  const side = both[1].ratioSide;
+  const lags = mapBoth(both, ({ leftLagMs }) =>
+    side === 'right' && typeof leftLagMs === 'number' ? -leftLagMs : leftLagMs,
+  );
+  return row(`${SIDE_NAMES[side]} lag, ms`, lags, WHOLE);
+}
+
 /** The movement, then its speed, timing and synkinesis. */
 export function expressionDifferences(both: Both<ExpressionResult>): FigureRow[] {
   const [a, b] = both;
   const timing =
     a.expression === 'pucker'
       ? [row('Speed, /s', [a.sizeSpeedPerS, b.sizeSpeedPerS], TENTHS)]
-      : [
-          ...sideRows('speed, /s', [a.peakSpeedPerS, b.peakSpeedPerS], TENTHS),
-          row('Left lag, ms', [a.leftLagMs, b.leftLagMs], WHOLE),
-        ];
+      : [...sideRows('speed, /s', [a.peakSpeedPerS, b.peakSpeedPerS], TENTHS), lagRow(both)];
   return [
     ...movementDifferences(both),
     ...timing,

@@ -49,7 +49,7 @@ function Measure({ name, figure, textAlign }: MeasureProps): ReactNode {
           tabular
           style={[styles.figure, !isNumber && styles.reason, { textAlign }]}
         >
-          {figureText(figure)}
+          {figureText(figure).replace(/^./, first => first.toUpperCase())}
         </Text>
       </View>
     </View>

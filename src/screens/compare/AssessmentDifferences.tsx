@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { STEP_NAMES } from '../../domain/assessment/protocol';
-import { SHORT_NAMES, ratioBasis } from '../../domain/assessment/wording';
+import { ratioBasis } from '../../domain/assessment/wording';
 import { mapBoth, type Both } from '../../domain/comparison/choices';
 import {
   expressionDifferences,
@@ -34,20 +33,18 @@ export function AssessmentDifferences({ results, step, comparable }: Props): Rea
   );
   return (
     <>
-      <Card title={STEP_NAMES[step]}>
-        <DifferenceTable label="Measure" rows={rows} comparable={comparable} />
-      </Card>
+      <DifferenceTable label={STEP_NAMES[step]} rows={rows} comparable={comparable} />
+
       <Text variant="small" colour="secondary">
         Each ratio is {basisA === basisB ? basisA : `${basisA} in A, and ${basisB} in B`}.
       </Text>
       {others.map(each => (
-        <Card key={each} title={STEP_NAMES[each]}>
-          <DifferenceTable
-            label={SHORT_NAMES[each]}
-            rows={movementDifferences([a.expressions[each], b.expressions[each]])}
-            comparable={comparable}
-          />
-        </Card>
+        <DifferenceTable
+          key={each}
+          label={STEP_NAMES[each]}
+          rows={movementDifferences([a.expressions[each], b.expressions[each]])}
+          comparable={comparable}
+        />
       ))}
     </>
   );

@@ -19,7 +19,7 @@ import { useAssessmentResultsQuery } from '../../store/queries/assessments';
 import { AssessmentDifferences } from './AssessmentDifferences';
 import { InStep } from './InStep';
 import { SiteDifferences } from './SiteDifferences';
-import { StepChips } from './StepChips';
+import { StepPicker } from './StepPicker';
 
 interface Props {
   opened: Both<OpenedTake>;
@@ -50,13 +50,13 @@ export function Comparison({ opened, onShow }: Props): ReactNode {
           message={`A was made with ${a.take.tracker.name} and B with ${b.take.tracker.name}. Their figures share no scale, so they are shown apart and no change is worked out.`}
         />
       )}
-      <InStep takes={takes} site={site} comparable={comparable}>
-        {step ? (
-          results && <StepChips results={results} step={step} onShow={onShow} />
-        ) : (
-          <SitePicker site={site} onChoose={setSite} />
-        )}
-      </InStep>
+
+      {step ? (
+        results && <StepPicker results={results} step={step} onShow={onShow} />
+      ) : (
+        <SitePicker site={site} onChoose={setSite} />
+      )}
+      <InStep takes={takes} site={site} comparable={comparable} />
       {step ? (
         <Loaded noun="assessment" query={{ ...(first.error ? first : second), data: results }}>
           {loaded => <AssessmentDifferences results={loaded} step={step} comparable={comparable} />}

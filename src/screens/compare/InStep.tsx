@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { Sparkline } from '../../components/charts/Sparkline';
 import { Transport } from '../../components/mask/Transport';
 import { Toggle } from '../../components/ui/Toggle';
 import { highestMs, timelineOf } from '../../domain/charts/timeline';
@@ -14,12 +15,10 @@ interface Props {
   takes: Both<Take>;
   site: Site;
   comparable: boolean;
-  /** Chooses what the chart shows, and stands above it. */
-  children: ReactNode;
 }
 
 /** Two masks on one clock, and their chart. Reading the chart takes the masks to that moment. */
-export function InStep({ takes, site, comparable, children }: Props): ReactNode {
+export function InStep({ takes, site, comparable }: Props): ReactNode {
   const [lineUp, setLineUp] = useState(false);
   const aligned = useMemo(() => (lineUp ? linedUp(takes, site) : takes), [lineUp, takes, site]);
   const shown = aligned ?? takes;
@@ -37,8 +36,9 @@ export function InStep({ takes, site, comparable, children }: Props): ReactNode 
   return (
     <>
       <Masks takes={shown} playback={playback} />
-      <Transport playback={playback} />
-      {children}
+      <Transport playback={playback}>
+        <Sparkline behind={shown[0]} take={shown[1]} indices={site.indices} />
+      </Transport>
       <Charts takes={shown} site={site} comparable={comparable} onRead={showMoment} />
       <Toggle
         label="Line up the first movements"

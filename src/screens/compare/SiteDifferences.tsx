@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { Card } from '../../components/ui/Card';
 import { mapBoth, type Both } from '../../domain/comparison/choices';
 import { siteDifferences } from '../../domain/comparison/differences';
 import { summariseSite } from '../../domain/measures/ranking';
@@ -19,9 +18,5 @@ export function SiteDifferences({ takes, site, comparable }: Props): ReactNode {
     () => siteDifferences(mapBoth(takes, take => summariseSite(trackedFrames(take), site))),
     [takes, site],
   );
-  return (
-    <Card title={site.label}>
-      <DifferenceTable label="Measure" rows={rows} comparable={comparable} />
-    </Card>
-  );
+  return <DifferenceTable label={site.label} rows={rows} comparable={comparable} />;
 }

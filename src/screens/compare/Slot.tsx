@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { recordingSubtitle, recordingTitle } from '../../components/recording/describe';
+import { recordingTitle } from '../../components/recording/describe';
 import { Icon } from '../../components/ui/Icon';
 import { layout } from '../../components/ui/layout';
 import { Press } from '../../components/ui/Press';
@@ -17,16 +17,11 @@ interface Props {
 
 /** Says what A or B is, and opens the choice of another. */
 export function Slot({ letter, recording, onPress }: Props): ReactNode {
-  const spoken = recording ? `: ${recordingTitle(recording)}, ${recordingSubtitle(recording)}` : '';
   return (
-    <Press
-      aria-label={`Change ${letter}${spoken}`}
-      onPress={onPress}
-      style={[layout.card, styles.slot]}
-    >
+    <Press accessibilityHint="Chooses another" onPress={onPress} style={[layout.card, styles.slot]}>
       <View style={layout.row}>
         <Text variant="label" numberOfLines={2} style={layout.fill}>
-          {recording ? `${letter} · ${recording.subjectCode}` : letter}
+          {letter} · {recording?.subjectCode ?? '…'}
         </Text>
         <Icon name="chevron-down" size={20} />
       </View>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { ChipGroup } from '../../components/ui/ChipGroup';
+import { Select } from '../../components/ui/Select';
 import { STEPS, STEP_NAMES } from '../../domain/assessment/protocol';
-import { SHORT_NAMES } from '../../domain/assessment/wording';
 import type { Both } from '../../domain/comparison/choices';
 import type { AssessmentStep } from '../../domain/expressions';
 import type { AssessmentResults } from '../../types/model/assessment';
@@ -13,15 +12,14 @@ interface Props {
 }
 
 /** Moves both assessments to another step that they have in common. */
-export function StepChips({ results: [a, b], step, onShow }: Props): ReactNode {
+export function StepPicker({ results: [a, b], step, onShow }: Props): ReactNode {
   const options = STEPS.flatMap(value => {
     const [first, second] = [a.recordings[value], b.recordings[value]];
-    const label = { ...STEP_NAMES, ...SHORT_NAMES }[value];
+    const label = STEP_NAMES[value];
     return first && second ? { value, label, ids: [first.id, second.id] as const } : [];
   });
   return (
-    <ChipGroup
-      hideLabel
+    <Select
       label="Step"
       options={options}
       value={step}
