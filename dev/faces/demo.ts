@@ -7,7 +7,7 @@ const strength = { forehead: 0.36, eyeClosure: 0.74, smile: 0.42, snarl: 0.55, p
 const right = { strength, lagMs: 70 };
 
 const idle: FaceScript = tMs => {
-  const smile = hold(tMs % 6000, 600, 2200, 450);
+  const smile = hold(tMs % 3000, 400, 1900, 600);
   const brow = hold(tMs % 6000, 3600, 4800, 400);
   const blink = hold(tMs % 3700, 3000, 3130, 110);
   return {

@@ -16,6 +16,7 @@ import type { BegunAssessment } from '../../services/assessment/progress';
 import type { Question } from '../../utils/ask';
 import { toast } from '../../utils/toast';
 import { RunningStep } from './RunningStep';
+import { StepButtons } from './StepButtons';
 import { StoppedStep } from './StoppedStep';
 import { useAssessmentRun } from './useAssessmentRun';
 
@@ -90,12 +91,15 @@ export function GuidedSteps({
     >
       <CaptureGate recording subjectId={assessment.subjectId}>
         {running ? (
-          <RunningStep
-            key={run.step + run.attempt}
-            assessment={assessment}
-            guide={guide}
-            run={run}
-          />
+          <>
+            <RunningStep
+              key={run.step + run.attempt}
+              assessment={assessment}
+              guide={guide}
+              run={run}
+            />
+            <StepButtons guide={guide} run={run} />
+          </>
         ) : (
           <StoppedStep run={run} />
         )}

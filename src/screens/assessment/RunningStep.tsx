@@ -1,6 +1,5 @@
 import { useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import { CueWords } from '../../components/guide/CueWords';
-import { Button, ButtonRow } from '../../components/ui/Button';
 import { LiveBar } from '../../components/ui/LiveBar';
 import type { Phase } from '../../domain/assessment/cueRunner';
 import {
@@ -91,8 +90,6 @@ export function RunningStep({ assessment, guide, run }: Props): ReactNode {
     };
   }, [guide, cued, recorder]);
 
-  const saving = run.mode === 'saving';
-  const back = (!phase || phase.kind === 'intro') && previous;
   return (
     <>
       <CueWords {...wordsFor(step, phase, cues.length)} />
@@ -101,16 +98,6 @@ export function RunningStep({ assessment, guide, run }: Props): ReactNode {
         levelOf={guide.phaseShare}
         colour={phase?.kind === 'move' ? 'accent' : 'secondary'}
       />
-      <ButtonRow>
-        <Button
-          label={back ? 'Redo last' : 'Redo'}
-          grow={1}
-          disabled={saving}
-          onPress={() => run.start(back || step)}
-        />
-        <Button label="Pause" grow={1} disabled={saving} onPress={run.pause} />
-        <Button label="Skip" grow={1} disabled={saving} onPress={run.moveOn} />
-      </ButtonRow>
     </>
   );
 }

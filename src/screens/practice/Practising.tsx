@@ -16,6 +16,7 @@ import { useAppSelector } from '../../store/hooks';
 import type { Exercise } from '../../types/model/practice';
 import type { Subject } from '../../types/model/subject';
 import { Finished } from './Finished';
+import { RepetitionDots } from './RepetitionDots';
 import { RunningExercise } from './RunningExercise';
 import { usePracticeRun } from './usePracticeRun';
 import { Waiting } from './Waiting';
@@ -68,13 +69,20 @@ export function Practising({ subject, exercises, startAtOnce }: Props): ReactNod
       {exercise ? (
         <CaptureGate subjectId={subject.id}>
           {run.mode === 'running' ? (
-            <RunningExercise
-              key={run.at}
-              exercise={exercise}
-              affectedSide={subject.affectedSide}
-              guide={guide}
-              run={run}
-            />
+            <>
+              <RunningExercise
+                key={run.at}
+                exercise={exercise}
+                affectedSide={subject.affectedSide}
+                guide={guide}
+                run={run}
+              />
+              <ButtonRow>
+                <Button label="Pause" grow={1} onPress={run.pause} />
+                <RepetitionDots counted={run.counted} total={exercise.repetitions} />
+                <Button label="Skip" grow={1} onPress={run.next} />
+              </ButtonRow>
+            </>
           ) : (
             <>
               <CueWords call="Paused" detail="Take as long as you like." />

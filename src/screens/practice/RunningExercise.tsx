@@ -1,6 +1,5 @@
 import { useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
 import { CueWords } from '../../components/guide/CueWords';
-import { Button, ButtonRow } from '../../components/ui/Button';
 import type { Phase } from '../../domain/assessment/cueRunner';
 import { CALLS, INSTRUCTIONS, releaseCall } from '../../domain/assessment/protocol';
 import { createBout } from '../../domain/practice/bout';
@@ -11,7 +10,6 @@ import { useServices } from '../../hooks/useServices';
 import type { Guide } from '../../services/assessment/guide';
 import type { Exercise } from '../../types/model/practice';
 import type { AffectedSide } from '../../types/model/subject';
-import { RepetitionDots } from './RepetitionDots';
 import { TargetBars } from './TargetBars';
 import type { PracticeRun } from './usePracticeRun';
 
@@ -29,9 +27,8 @@ export function RunningExercise({ exercise, affectedSide, guide, run }: Props): 
   const { expression, repetitions } = exercise;
   const cue = useCue();
   const tracker = useServices().tracker.profile;
-  const [counted, setCounted] = useState(run.counted);
   const [bout] = useState(() =>
-    createBout({ ...exercise, repetitions: repetitions - counted }, affectedSide, tracker),
+    createBout({ ...exercise, repetitions: repetitions - run.counted }, affectedSide, tracker),
   );
   const [words, setWords] = useState({ call: 'Watch first', detail: 'The mask shows you how' });
 
@@ -46,7 +43,9 @@ export function RunningExercise({ exercise, affectedSide, guide, run }: Props): 
       cue(slowCall(expression), 'firm');
     } else if (kind === 'relax') {
       const verdict = bout.judge(repetition);
-      setCounted(count => count + (verdict === 'unseen' ? 0 : 1));
+      if (verdict !== 'unseen') {
+        run.count();
+      }
       setWords({ call: releaseCall(expression), detail: VERDICT_TEXT[verdict] });
       cue(
         `${releaseCall(expression)}. ${VERDICT_TEXT[verdict]}.`,
@@ -91,11 +90,6 @@ export function RunningExercise({ exercise, affectedSide, guide, run }: Props): 
     <>
       <CueWords {...words} />
       <TargetBars exercise={exercise} moved={bout.moved} feed={guide.maskFeed} tracker={tracker} />
-      <ButtonRow>
-        <Button label="Pause" grow={1} onPress={run.pause} />
-        <RepetitionDots counted={counted} total={repetitions} />
-        <Button label="Skip" grow={1} onPress={run.next} />
-      </ButtonRow>
     </>
   );
 }

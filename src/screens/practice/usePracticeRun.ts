@@ -23,13 +23,14 @@ export interface PracticeRun {
   /** Which exercise of the routine. */
   at: number;
   bouts: DatedBout[];
-  /** Repetitions of this exercise in the bouts that have ended. */
+  /** Repetitions of this exercise so far. */
   counted: number;
   inDiary: boolean;
   start(): void;
   pause(): void;
   next(): void;
   finish(): void;
+  count(): void;
   /** Writes to the diary at once, so that leaving early loses nothing. */
   add(bout: EndedBout): void;
   writeDiary(): Promise<void>;
@@ -48,15 +49,15 @@ export function usePracticeRun(
   const [at, setAt] = useState(0);
   const [bouts, setBouts] = useState<DatedBout[]>([]);
   const [inDiary, setInDiary] = useState(true);
+  const [counted, setCounted] = useState(0);
   const latest = useRef(bouts);
   useEffect(
     () => onInterruption(() => setMode(now => (now === 'running' ? 'paused' : now))),
     [onInterruption],
   );
 
-  const exercise: Exercise | undefined = exercises[at];
-  const counted =
-    movementsOf(bouts).find(each => each.expression === exercise?.expression)?.repetitions ?? 0;
+  const exercise = exercises[at];
+  const count = (): void => setCounted(before => before + 1);
 
   async function writeDiary(): Promise<void> {
     const all = latest.current;
@@ -94,6 +95,7 @@ export function usePracticeRun(
   function next(): void {
     if (at + 1 < exercises.length) {
       setAt(at + 1);
+      setCounted(0);
       setMode('running');
     } else {
       finish();
@@ -101,11 +103,10 @@ export function usePracticeRun(
   }
 
   function pause(): void {
-    cue(`${releaseCall(exercise?.expression ?? 'rest')}. Paused.`);
+    cue(`${releaseCall(exercise.expression)}. Paused.`);
     setMode('paused');
   }
 
-  const start = (): void =>
-    exercise && counted < exercise.repetitions ? setMode('running') : next();
-  return { mode, at, bouts, counted, inDiary, start, pause, next, finish, add, writeDiary };
+  const start = (): void => (counted < exercise.repetitions ? setMode('running') : next());
+  return { mode, at, bouts, counted, inDiary, start, pause, next, finish, count, add, writeDiary };
 }
