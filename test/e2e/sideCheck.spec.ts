@@ -43,12 +43,12 @@ test('a confirmed reversal corrects earlier and later recordings', async ({ app 
   await expect(app.text(/% tracked/)).toBeVisible();
   await expect(app.text(/sides unchecked/i)).toBeHidden();
 
-  await app.open({ face: 'sides-reversed', speed: 2 });
+  await app.press('Back', 'Back');
   await app.record();
   expect(await exportedSmile(app)).toEqual({ left: 0.5, right: 0.1, headYaw: 12 });
 });
 
-test('an unclear wink can be repeated, and settles nothing', async ({ app }) => {
+test('an unclear wink settles nothing, and the offer can be turned down', async ({ app }) => {
   await app.open({ face: 'sides-unclear', speed: SPEED });
   await checkFromAbout(app);
   await app.press('Try again', 'Start the check');
@@ -57,4 +57,17 @@ test('an unclear wink can be repeated, and settles nothing', async ({ app }) => 
   await expect(finding(app, 'Head turned left')).toContainText('Correct');
   await app.press('Close');
   await expect(app.text(/sides unchecked/i)).toBeVisible();
+  await app.press('Back', 'Record', 'Not now');
+  await expect(app.button('Check sides')).toBeHidden();
+});
+
+test('the check is offered before the first recording, until it has passed', async ({ app }) => {
+  await app.open({ face: 'sides-correct', speed: SPEED });
+  await app.addSubject();
+  await app.tab('Live');
+  await app.press('Record', 'Check sides', 'Start the check');
+  await app.text('Left and right are correct').waitFor();
+  await app.press('Done');
+  await expect(app.button('Start')).toBeVisible();
+  await expect(app.button('Check sides')).toBeHidden();
 });
