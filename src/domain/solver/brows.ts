@@ -1,6 +1,6 @@
 import { CHANNEL, type Frame } from '../frame';
 import { PAIR, type Side } from '../locations';
-import { unmix, type ModelFaults } from './models';
+import { unmixPair, type ModelFaults } from './models';
 import { keepRatio, movedMm, type Movement } from './movement';
 import { SIDE_PLACES, Y } from './points';
 
@@ -17,15 +17,15 @@ function riseMm(face: Movement, side: Side, end: 'innerBrow' | 'outerBrow', fram
 
 /** The frame must already hold the eyes. */
 export function solveBrows(face: Movement, { browLeak }: ModelFaults, frame: Frame): void {
-  const outerLeft = riseMm(face, 'left', 'outerBrow', frame);
-  const outerRight = riseMm(face, 'right', 'outerBrow', frame);
   const innerLeft = riseMm(face, 'left', 'innerBrow', frame);
   const innerRight = riseMm(face, 'right', 'innerBrow', frame);
-  frame[CHANNEL.browOuterUpLeft] = unmix(outerLeft, outerRight, browLeak) / FULL_MM.outerUp;
-  frame[CHANNEL.browOuterUpRight] = unmix(outerRight, outerLeft, browLeak) / FULL_MM.outerUp;
-  frame[CHANNEL.browDownLeft] = -unmix(innerLeft, innerRight, browLeak) / FULL_MM.down;
-  frame[CHANNEL.browDownRight] = -unmix(innerRight, innerLeft, browLeak) / FULL_MM.down;
+  frame[CHANNEL.browOuterUpLeft] = riseMm(face, 'left', 'outerBrow', frame) / FULL_MM.outerUp;
+  frame[CHANNEL.browOuterUpRight] = riseMm(face, 'right', 'outerBrow', frame) / FULL_MM.outerUp;
+  frame[CHANNEL.browDownLeft] = -innerLeft / FULL_MM.down;
+  frame[CHANNEL.browDownRight] = -innerRight / FULL_MM.down;
   frame[CHANNEL.browInnerUp] = (innerLeft + innerRight) / 2 / FULL_MM.innerUp;
+  unmixPair(frame, PAIR.browOuterUp, browLeak);
+  unmixPair(frame, PAIR.browDown, browLeak);
   keepRatio(frame, PAIR.browOuterUp);
   keepRatio(frame, PAIR.browDown);
 }

@@ -1,3 +1,4 @@
+import type { Frame } from '../frame';
 import type { BySide } from '../locations';
 import type { LandmarkModel } from './sighting';
 
@@ -7,19 +8,27 @@ export interface ModelFaults {
   shutGapMm: BySide<number>;
   /** How closed it reports an eye that is half closed. */
   halfClosure: number;
-  /** What a still lid or brow seems to do, as a share of what the other one does. */
+  /** What a still lid, brow or mouth corner seems to do, as a share of what the other one does. */
   lidLeak: number;
   browLeak: number;
+  smileLeak: number;
 }
 
-/** Leaks are set below what was measured, so that undoing one does not eat a weak side's movement. */
+/** No leak is set above what was measured: undoing more would eat a weak side's movement. */
 export const MODEL_FAULTS: Record<LandmarkModel, ModelFaults> = {
-  faceMesh: { shutGapMm: { left: 1.1, right: 0.5 }, halfClosure: 0.36, lidLeak: 0, browLeak: 0 },
+  faceMesh: {
+    shutGapMm: { left: 1.1, right: 0.5 },
+    halfClosure: 0.36,
+    lidLeak: 0,
+    browLeak: 0,
+    smileLeak: 0.06,
+  },
   landmarker: {
     shutGapMm: { left: 1.1, right: 1.1 },
     halfClosure: 0.5,
     lidLeak: 0.3,
     browLeak: 0.14,
+    smileLeak: 0,
   },
 };
 
@@ -29,4 +38,10 @@ export const MODEL_FAULTS: Record<LandmarkModel, ModelFaults> = {
  */
 export function unmix(own: number, other: number, leak: number): number {
   return (own - leak * other) / (1 - leak);
+}
+
+export function unmixPair(frame: Frame, { left, right }: BySide<number>, leak: number): void {
+  const leftSeen = frame[left];
+  frame[left] = unmix(leftSeen, frame[right], leak);
+  frame[right] = unmix(frame[right], leftSeen, leak);
 }

@@ -1,6 +1,7 @@
 import { CHANNEL, type Frame } from '../frame';
 import { PAIR, type Side } from '../locations';
 import { DEGREES } from './head';
+import { unmixPair, type ModelFaults } from './models';
 import { OUTWARD, keepRatio, movedMm, positive, type Movement } from './movement';
 import { MIDLINE, SIDE_PLACES, X, Y, type Place } from './points';
 
@@ -19,7 +20,7 @@ const FULL_MM = {
   jawSideways: 5,
 };
 /** The line that zygomaticus major pulls the corner along, as a unit vector. */
-const SMILE = { out: 0.54, up: 0.84 };
+const SMILE = { out: 0.77, up: 0.64 };
 /** How much of the jaw's drop the mouth's corners and the upper lip follow. */
 const WITH_JAW = { corner: 0.55, upperLip: 0.1 };
 /** The lips alone can seem to lower the jaw this far. */
@@ -58,7 +59,7 @@ function solveSide(face: Movement, side: Side, jawMm: number, slideMm: number, f
   frame[PAIR.mouthFrown[side]] = (-up - positive(out) / 2) / FULL_MM.frown;
 }
 
-export function solveMouth(face: Movement, frame: Frame): void {
+export function solveMouth(face: Movement, { smileLeak }: ModelFaults, frame: Frame): void {
   const top = upMm(face, MIDLINE.upperLipTop);
   const upperEdge = upMm(face, MIDLINE.upperLipEdge);
   const lowerEdge = upMm(face, MIDLINE.lowerLipEdge);
@@ -66,6 +67,7 @@ export function solveMouth(face: Movement, frame: Frame): void {
   const parted = positive(upperEdge - lowerEdge);
   // The models follow the lip closely but may take the chin only half way, so it just confirms.
   const jaw = positive(-shared(bottom, 2 * upMm(face, MIDLINE.chin)));
+  const sureJaw = Math.min(jaw, 2 * positive(jaw - JAW_SLACK_MM));
 
   const leftCorner = leftMm(face, SIDE_PLACES.left.mouthCorner);
   const rightCorner = leftMm(face, SIDE_PLACES.right.mouthCorner);
@@ -77,8 +79,9 @@ export function solveMouth(face: Movement, frame: Frame): void {
   const chinLeft = leftMm(face, MIDLINE.chin);
   const jawLeft = shared(chinLeft, chinLeft - lipsLeft);
 
-  solveSide(face, 'left', positive(jaw - JAW_SLACK_MM), slide, frame);
-  solveSide(face, 'right', positive(jaw - JAW_SLACK_MM), slide, frame);
+  solveSide(face, 'left', sureJaw, slide, frame);
+  solveSide(face, 'right', sureJaw, slide, frame);
+  unmixPair(frame, PAIR.mouthSmile, smileLeak);
   keepRatio(frame, PAIR.mouthSmile);
   keepRatio(frame, PAIR.mouthStretch);
   keepRatio(frame, PAIR.mouthUpperUp);

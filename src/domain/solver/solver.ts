@@ -46,7 +46,7 @@ export function createSolver(rest: Rest, model: LandmarkModel): Solver {
     solveEye(face, 'left', faults, frame);
     solveEye(face, 'right', faults, frame);
     solveBrows(face, faults, frame);
-    solveMouth(face, frame);
+    solveMouth(face, faults, frame);
 
     const { blendShapes, headPose = head } = sighting;
     for (let i = 0; blendShapes && i < FROM_BLEND_SHAPES.length; i++) {
