@@ -3,7 +3,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { space } from '../../config/theme';
 import { Text } from '../ui/Text';
 
-/** Large enough to read at arm's length. */
+/** Large enough to read at arm's length. They grow only so far, to leave the mask in view. */
 export function CueWords({ call, detail }: { call: string; detail: string }): ReactNode {
   const roomy = useWindowDimensions().width >= 360;
   return (
@@ -11,7 +11,9 @@ export function CueWords({ call, detail }: { call: string; detail: string }): Re
       <Text variant={roomy ? 'figure' : 'title'} level={2} centred maxFontSizeMultiplier={1.4}>
         {call}
       </Text>
-      <Text centred>{detail}</Text>
+      <Text centred maxFontSizeMultiplier={1.5}>
+        {detail}
+      </Text>
     </View>
   );
 }

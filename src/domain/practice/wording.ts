@@ -24,7 +24,7 @@ export const VERDICT_TEXT: Record<Verdict, string> = {
   quick: 'A little slower next time',
   forced: 'A little smaller next time',
   synkinesis: 'A smaller movement may help',
-  unseen: 'That one was not seen. No matter',
+  unseen: 'Not seen that time. No matter',
 };
 
 export function describeRoutine(exercises: readonly Exercise[]): string {

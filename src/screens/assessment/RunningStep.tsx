@@ -53,7 +53,7 @@ function wordsFor(
 
 /** The step runs for as long as this is on the screen. */
 export function RunningStep({ assessment, guide, run }: Props): ReactNode {
-  const { step, previous, recorder } = run;
+  const { step, recorder } = run;
   const cued = PROTOCOL[STEPS.indexOf(step)];
   const { cues } = cued;
   const cue = useCue();

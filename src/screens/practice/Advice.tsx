@@ -16,7 +16,7 @@ const POINTS: [IconName, title: string, text: string][] = [
   ],
   [
     'phone-outline',
-    'If weakness comes on suddenly',
+    'When to get help',
     'Sudden weakness of the face needs emergency care. Please call your emergency number straight away.',
   ],
 ];

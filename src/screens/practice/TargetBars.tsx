@@ -75,7 +75,7 @@ export function TargetBars({
       <View style={styles.columns}>
         <View aria-hidden style={styles.column}>
           {bars.map(({ label, colour }) => (
-            <Text key={label} variant="strong" colour={colour}>
+            <Text key={label} variant="strong" colour={colour} maxFontSizeMultiplier={1.4}>
               {label}
             </Text>
           ))}
@@ -87,7 +87,7 @@ export function TargetBars({
           <View style={styles.target} />
         </View>
       </View>
-      <Text variant="small" colour="secondary" centred>
+      <Text variant="small" colour="secondary" centred maxFontSizeMultiplier={1.25}>
         {isCoupled(expression, tracker)
           ? `If the bars match, ${WITHHELD_WORDS.coupled}`
           : 'The white line is far enough'}

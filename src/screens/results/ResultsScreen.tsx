@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { VisitSummary } from '../../components/assessment/VisitSummary';
 import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { Loaded } from '../../components/ui/Loaded';
@@ -7,6 +8,7 @@ import { Text } from '../../components/ui/Text';
 import { oneSide } from '../../domain/assessment/reading';
 import { EXPRESSIONS } from '../../domain/expressions';
 import { hasUncheckedSides } from '../../domain/progress/visits';
+import { AFFECTED_SIDE_PHRASES } from '../../domain/subject';
 import { useDatabase } from '../../hooks/useDatabase';
 import { deleteAssessment } from '../../services/database/assessments';
 import { useAssessmentResultsQuery } from '../../store/queries/assessments';
@@ -37,6 +39,11 @@ function Findings({ results }: { results: AssessmentResults }): ReactNode {
     <>
       {sideInDoubt && side && <SideQuestion results={results} side={side} />}
       <MissingSteps results={results} />
+      {EXPRESSIONS.some(expression => recordings[expression]) && (
+        <Card title={AFFECTED_SIDE_PHRASES[subject.affectedSide]}>
+          <VisitSummary results={results} />
+        </Card>
+      )}
       {EXPRESSIONS.map(
         expression =>
           recordings[expression] && (
