@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { CHANNEL, TRACKED, type Frame } from '../../domain/frame';
 import { useFeedValue } from '../../hooks/useFeedValue';
 import { useLiveFace } from '../../hooks/useLiveFace';
+import { useRestState } from '../../hooks/useRestState';
 import { Badge } from '../ui/Badge';
 
 const TURNED_AWAY_DEGREES = 20;
@@ -17,8 +18,11 @@ function hintFor(frame: Frame): string | null {
 export function FaceHint(): ReactNode {
   const { feed, status } = useLiveFace();
   const hint = useFeedValue(feed, hintFor);
+  // While the resting face is taken, its guide does the advising.
+  const rested = (useRestState()?.share ?? 1) === 1;
   return (
     hint &&
+    rested &&
     status === 'running' && (
       <Badge
         glass

@@ -51,7 +51,7 @@ export function LiveScreen(): ReactNode {
     >
       {!welcomed && <Welcome />}
       {(welcomed || status !== 'undetermined') && (
-        <CaptureGate subjectId={subjectId}>
+        <CaptureGate canRetake subjectId={subjectId}>
           <PreviewBar />
         </CaptureGate>
       )}

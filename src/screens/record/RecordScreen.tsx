@@ -86,7 +86,7 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
         <>
           <ActiveSubjectPill wide />
           <TaskField value={task} onChange={setTask} />
-          <CaptureGate recording subjectId={subject?.id ?? null}>
+          <CaptureGate recording canRetake subjectId={subject?.id ?? null}>
             <Button
               kind="main"
               icon="record-circle"
