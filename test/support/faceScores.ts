@@ -13,8 +13,11 @@ type LabelledCase = z.infer<typeof labelledSchema>;
 export const readFaces = (name: 'face-mesh' | 'landmarker') =>
   readCases(testDataPath('faces', `${name}.json`), labelledSchema);
 
-export const ownBlendShapes = ({ poses }: LabelledCase) =>
-  poses.map(pose => LOCATIONS.map(({ key }) => pose.blendShapes?.[key] ?? 0));
+/** Zeroed on the resting face, as ours are. */
+export const ownBlendShapes = ({ rest, poses }: LabelledCase) =>
+  poses.map(pose =>
+    LOCATIONS.map(({ key }) => Math.max(0, pose.blendShapes![key] - rest.blendShapes![key])),
+  );
 
 /** Medians over photographed faces whose sides move by known amounts. */
 export function scoreFaces(

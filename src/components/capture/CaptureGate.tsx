@@ -12,7 +12,7 @@ interface Props {
   subjectId: string | null;
   /** The controls start a recording. */
   recording?: boolean;
-  /** Offers to take the resting face again. Not for a gate that stays up during a recording. */
+  /** Nothing is being measured, so the resting face may be taken again. */
   canRetake?: boolean;
   children: ReactNode;
 }
@@ -23,7 +23,7 @@ export function CaptureGate({ subjectId, recording, canRetake, children }: Props
   const { status } = useLiveFace();
   const rest = useRestState();
   const focused = useIsFocused();
-  const someoneElses = rest !== null && rest.subjectId !== subjectId;
+  const someoneElses = rest && (rest.subjectId !== subjectId || (canRetake && rest.inDoubt));
 
   useEffect(() => {
     if (focused && someoneElses) {

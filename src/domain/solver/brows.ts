@@ -15,14 +15,19 @@ function riseMm(face: Movement, side: Side, end: 'innerBrow' | 'outerBrow', fram
   return overEyeMm - RISE_WITH_BLINK_MM * frame[PAIR.eyeBlink[side]];
 }
 
+/** The eye's corners rise a little in a squint or an upward gaze, which is no frown. */
+function loweredMm(face: Movement, side: Side, overEyeMm: number): number {
+  return -Math.max(overEyeMm, movedMm(face, SIDE_PLACES[side].innerBrow, Y));
+}
+
 /** The frame must already hold the eyes. */
 export function solveBrows(face: Movement, { browLeak }: ModelFaults, frame: Frame): void {
   const innerLeft = riseMm(face, 'left', 'innerBrow', frame);
   const innerRight = riseMm(face, 'right', 'innerBrow', frame);
   frame[CHANNEL.browOuterUpLeft] = riseMm(face, 'left', 'outerBrow', frame) / FULL_MM.outerUp;
   frame[CHANNEL.browOuterUpRight] = riseMm(face, 'right', 'outerBrow', frame) / FULL_MM.outerUp;
-  frame[CHANNEL.browDownLeft] = -innerLeft / FULL_MM.down;
-  frame[CHANNEL.browDownRight] = -innerRight / FULL_MM.down;
+  frame[CHANNEL.browDownLeft] = loweredMm(face, 'left', innerLeft) / FULL_MM.down;
+  frame[CHANNEL.browDownRight] = loweredMm(face, 'right', innerRight) / FULL_MM.down;
   frame[CHANNEL.browInnerUp] = (innerLeft + innerRight) / 2 / FULL_MM.innerUp;
   unmixPair(frame, PAIR.browOuterUp, browLeak);
   unmixPair(frame, PAIR.browDown, browLeak);

@@ -14,7 +14,7 @@ export interface ModelFaults {
   smileLeak: number;
 }
 
-/** No leak is set above what was measured: undoing more would eat a weak side's movement. */
+/** Each leak is about the least that was measured: undoing more would eat a weak side's movement. */
 export const MODEL_FAULTS: Record<LandmarkModel, ModelFaults> = {
   faceMesh: {
     shutGapMm: { left: 1.1, right: 0.5 },
@@ -27,7 +27,7 @@ export const MODEL_FAULTS: Record<LandmarkModel, ModelFaults> = {
     shutGapMm: { left: 1.1, right: 1.1 },
     halfClosure: 0.5,
     lidLeak: 0.3,
-    browLeak: 0.14,
+    browLeak: 0.1,
     smileLeak: 0,
   },
 };

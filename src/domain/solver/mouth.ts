@@ -77,7 +77,8 @@ export function solveMouth(face: Movement, { smileLeak }: ModelFaults, frame: Fr
   const thinned = THINNING * (positive(widened) + parted);
   const lipsLeft = leftMm(face, MIDLINE.upperLipEdge);
   const chinLeft = leftMm(face, MIDLINE.chin);
-  const jawLeft = shared(chinLeft, chinLeft - lipsLeft);
+  // Lips pulled aside drag the skin of the chin up to half as far.
+  const jawLeft = shared(chinLeft, chinLeft - lipsLeft / 2);
 
   solveSide(face, 'left', sureJaw, slide, frame);
   solveSide(face, 'right', sureJaw, slide, frame);

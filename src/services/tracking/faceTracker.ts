@@ -18,6 +18,8 @@ export interface FrameFeed {
 /** Whose resting face is being taken, or is in use once the share is 1. */
 export interface RestState extends RestProgress {
   subjectId: string | null;
+  /** The face has since left the picture, so the device may have changed hands. */
+  inDoubt?: boolean;
 }
 
 /** Offered by trackers that measure movement from the person's own resting face. */

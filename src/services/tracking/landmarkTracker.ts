@@ -19,6 +19,8 @@ export interface LandmarkSource extends Omit<FaceTracker, 'profile' | 'restingFa
 
 /** A camera that starts this long after it last saw a face starts a new visit. */
 const VISIT_GAP_MS = 5 * 60 * 1000;
+/** As long as it takes to turn a phone from one person to another. */
+const HANDOVER_MS = 1000;
 /** The guide's progress moves in this many steps, so that it does not render for every frame. */
 const PROGRESS_STEPS = 8;
 
@@ -30,6 +32,7 @@ export function createLandmarkTracker(source: LandmarkSource): FaceTracker {
   let watch: RestTaker = createRestTaker();
   let taken: { solve: Solver; geometry: RestGeometry } | null = null;
   let lastSeenAt = 0;
+  let lostAtMs: number | null = null;
 
   function take(subjectId: string | null): void {
     taken = null;
@@ -48,6 +51,13 @@ export function createLandmarkTracker(source: LandmarkSource): FaceTracker {
     }
   }
 
+  function noteAbsence(timestampMs: number): void {
+    lostAtMs ??= timestampMs;
+    if (taken && timestampMs - lostAtMs >= HANDOVER_MS && !state.get().inDoubt) {
+      state.set({ ...state.get(), inDoubt: true });
+    }
+  }
+
   onSighting((sighting, timestampMs) => {
     if (!taken) {
       watchForRest(sighting, timestampMs);
@@ -55,8 +65,10 @@ export function createLandmarkTracker(source: LandmarkSource): FaceTracker {
     if (sighting && taken) {
       taken.solve(sighting, frame);
       lastSeenAt = Date.now();
+      lostAtMs = null;
     } else {
       markUntracked(frame);
+      noteAbsence(timestampMs);
     }
     frames.emit(frame, timestampMs);
   });
