@@ -1,5 +1,6 @@
 import { createRoot, extend, invalidate, type Size } from '@react-three/fiber';
 import { Group, LineSegments, Mesh, setConsoleFunction } from 'three';
+import { HAS_GPU } from './gpu';
 import { listenToHost, reportFailure, tellHost } from './host';
 import { receivePose } from './pose';
 import { Stage } from './Stage';
@@ -17,10 +18,10 @@ async function start(canvas: HTMLCanvasElement): Promise<void> {
     frameloop: 'demand',
     // Tone mapping turns dark skin orange.
     flat: true,
-    dpr: [1, 2],
+    dpr: HAS_GPU ? [1, 2] : 1,
     size: windowSize(),
     camera: { manual: true, near: 0.2, far: 2 },
-    gl: { alpha: false, powerPreference: 'default' },
+    gl: { alpha: false, antialias: HAS_GPU, powerPreference: 'default' },
   });
   const { gl, setSize } = root.render(null).getState();
 

@@ -2,6 +2,7 @@ import { Color, Vector3, type Matrix4, type ShaderMaterial } from 'three';
 import { avatarOf, backgroundOf, maskColours } from '../config/mask';
 import { REGIONS } from '../domain/locations';
 import type { StageLook } from '../types/stage';
+import { HAS_GPU } from './gpu';
 import type { Part } from './rig';
 import { fragmentShader, vertexShader } from './shaders';
 
@@ -82,7 +83,7 @@ export function dress(
       JOINT_COUNT: joints.length,
       LIT: !wire,
       TEXTURED: textured && material.map !== null,
-      RELIEF: textured && material.normalMap !== null,
+      RELIEF: HAS_GPU && textured && material.normalMap !== null,
       MARKED: isSkin,
       HALVED: look.hiddenSide !== null && name !== 'cap',
       ALPHA_CUTOFF: material.alphaTest > 0 && material.alphaTest.toFixed(3),

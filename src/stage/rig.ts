@@ -1,8 +1,10 @@
 import {
   BufferAttribute,
   BufferGeometry,
+  LinearMipmapNearestFilter,
   MathUtils,
   Matrix4,
+  NoColorSpace,
   type MeshPhysicalMaterial,
   type SkinnedMesh,
 } from 'three';
@@ -10,6 +12,7 @@ import { CHANNEL } from '../domain/frame';
 import { shapeWeights } from '../domain/shapeWeights';
 import type { StageLook } from '../types/stage';
 import { readGlb } from './assets';
+import { HAS_GPU } from './gpu';
 import { applyMorph, takeMorphs, travelOf } from './morph';
 
 /** One mesh of an avatar; docs/assets.md lists them. */
@@ -53,6 +56,12 @@ function partOf({ name, geometry, material }: SkinnedMesh): Part {
   const { position } = geometry.attributes;
   const restX = Float32Array.from({ length: position.count }, (_, at) => position.getX(at));
   geometry.setAttribute('restX', new BufferAttribute(restX, 1));
+  const { map } = material as MeshPhysicalMaterial;
+  if (map) {
+    // The shader decodes sRGB once a pixel, where software GL would do so for every texel.
+    map.colorSpace = NoColorSpace;
+    map.minFilter = HAS_GPU ? map.minFilter : LinearMipmapNearestFilter;
+  }
   const edges = OUTLINED.includes(name) ? quadEdges(geometry) : null;
   return { name, geometry, material: material as MeshPhysicalMaterial, edges };
 }

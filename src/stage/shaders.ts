@@ -30,7 +30,7 @@ varying float vOpenness;
   // The heat map over the highlights, premultiplied.
   vec4 mark() {
     float inRegion = dot(_regions_a, highlighted[0]) + dot(_regions_b, highlighted[1]);
-    vec4 highlight = vec4(highlightColour, 1.0) * 0.72 * smoothstep(0.0, 1.0, inRegion);
+    vec4 highlight = vec4(highlightColour, 1.0) * 0.72 * min(inRegion, 1.0);
     float heat = min(travel * heatPerMetre, 1.0);
     vec3 warm = mix(heatColours[0], heatColours[1], smoothstep(0.15, 0.55, heat));
     vec3 hot = mix(warm, heatColours[2], smoothstep(0.55, 1.0, heat));
@@ -115,7 +115,9 @@ vec3 lit(vec3 surface) {
 void main() {
   vec4 surface = vColour;
   #ifdef TEXTURED
-    surface *= texture2D(colourMap, vUv);
+    vec4 texel = texture2D(colourMap, vUv);
+    // A cubic that is close to the sRGB curve.
+    surface *= vec4(texel.rgb * (texel.rgb * (texel.rgb * 0.3053 + 0.6822) + 0.0125), texel.a);
   #endif
   #ifdef MARKED
     surface.rgb = surface.rgb * (1.0 - vMark.a) + vMark.rgb * vOpenness;

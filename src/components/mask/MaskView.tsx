@@ -27,6 +27,8 @@ interface Props extends Partial<Pick<StageLook, 'headStill' | 'heatFrom' | 'inse
   /** In place of the saved setting. */
   highlightedRegions?: readonly Region[];
   orbit?: Cell<Orbit>;
+  /** For a picture so narrow that labels at half height would cover the cheeks. */
+  labelsAt?: 'bottom';
   /** The wait for the mask is over, whether it was drawn or could not be. */
   onShown?(): void;
 }
@@ -94,7 +96,7 @@ export function MaskView(props: Props): ReactNode {
           />
         </View>
       </View>
-      <SideLabels facing={facing} insets={insets} orbit={orbit} />
+      <SideLabels facing={facing} insets={insets} orbit={orbit} at={props.labelsAt} />
       {mirrorMode !== 'off' && (
         <Badge
           glass

@@ -12,6 +12,7 @@ interface Props {
   facing: Facing;
   insets?: StageInsets;
   orbit?: Cell<Orbit>;
+  at?: 'bottom';
 }
 
 const FIXED = createCell(FRONT_VIEW);
@@ -27,11 +28,11 @@ function Label({ side, suffix = '' }: { side: Side; suffix?: string }): ReactNod
 }
 
 /** Names the subject's side at each edge of a picture, or the one side that a profile shows. */
-export function SideLabels({ facing, insets, orbit = FIXED }: Props): ReactNode {
+export function SideLabels({ facing, insets, orbit = FIXED, at }: Props): ReactNode {
   const viewpoint = useSyncExternalStore(orbit.subscribe, () => viewpointOf(orbit.get()));
   const first = (facing === 'mirror') === (viewpoint === 'front') ? 'left' : 'right';
   return (
-    <View style={[StyleSheet.absoluteFill, styles.edges, insets]}>
+    <View style={[StyleSheet.absoluteFill, styles.edges, at && styles[at], insets]}>
       {viewpoint === 'left' || viewpoint === 'right' ? (
         <Label side={viewpoint} suffix=" profile" />
       ) : (
@@ -53,6 +54,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     pointerEvents: 'none',
   },
+  bottom: { alignItems: 'flex-end', paddingHorizontal: space.xs, paddingBottom: space.xs },
   label: {
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,

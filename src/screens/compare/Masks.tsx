@@ -21,7 +21,7 @@ function Mask({
   const feed = useTakeFeed(playback, take);
   return (
     <View role="group" aria-label={`Mask ${letter}`} style={[layout.card, styles.mask]}>
-      <MaskView feed={feed} facing="viewer" mirrorMode="off" headStill />
+      <MaskView labelsAt="bottom" feed={feed} facing="viewer" mirrorMode="off" headStill />
       <Badge glass label={letter} style={styles.letter} />
     </View>
   );
