@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { createGuide, type Guide } from '../services/assessment/guide';
-import { useLiveFace } from './useLiveFace';
+import { LiveFaceContext } from './useLiveFace';
 
+/** It does not hold the camera: the screen's `CaptureGate` does, for as long as it is shown. */
 export function useGuide(): Guide {
-  const { feed } = useLiveFace();
+  const { feed } = useContext(LiveFaceContext)!;
   const [guide] = useState(() => createGuide(feed));
   return guide;
 }

@@ -1,3 +1,4 @@
+import { PROTOCOL } from '../../src/domain/assessment/protocol';
 import { expect, test } from './app';
 import type { AppDriver } from './driver';
 import { FACE_SPEED, faceClock } from './faceClock';
@@ -38,6 +39,10 @@ test('an assessment can be redone, paused, skipped, left and resumed', async ({ 
     await expect(card).toContainText(/right side moved (49|50|51)% as far/);
     await expect(card).not.toContainText('repetitions');
   }
+  await app.press('Record what is missing');
+  await expect(page.getByRole('group', { name: 'Gentle eye closure' })).toContainText(
+    'Level reached',
+  );
   await app.press('Back');
   await app.tab('Recordings');
   await expect(app.button(/^Forehead wrinkle \(earlier attempt\)/)).toHaveCount(1);
@@ -54,8 +59,24 @@ test('results question a wrong side, open a replay, and can be deleted', async (
   await expect(smile).toContainText(/left side started [789]\d ms after/);
 
   await app.press('Replay Open mouth smile');
-  await app.button('Analysis').waitFor();
+  const atMs = Number(
+    await page.getByRole('slider', { name: 'Position' }).getAttribute('aria-valuenow'),
+  );
+  expect(PROTOCOL[3].cues.some(cue => atMs > cue.startMs + 500 && atMs < cue.endMs + 600)).toBe(
+    true,
+  );
   await app.press('Back', 'Delete assessment', 'Delete');
   await app.tab('Recordings');
   await expect(app.text('No recordings')).toBeVisible();
+});
+
+test('an assessment waits while the side check is on offer', async ({ app, page }) => {
+  const clock = await faceClock(page);
+  await openSubject(app, 'sides-correct', 'Right');
+  await app.press('Start assessment');
+  await app.button('Check sides').waitFor();
+  await clock.stop();
+  await expect(app.button('Pause')).toBeHidden();
+  await app.press('Not now');
+  await clock.until(app.text('Keep still'));
 });

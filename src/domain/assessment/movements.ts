@@ -4,9 +4,9 @@ import { PAIR, SIDES, bySide, type BySide, type PairKey } from '../locations';
 import { isMeasured, type TrackerProfile } from '../take';
 
 /** A pucker is one unpaired location, so it has no sides to compare. */
-export type PairedExpression = Exclude<Expression, 'pucker'>;
+type PairedExpression = Exclude<Expression, 'pucker'>;
 
-export const MOVES: Record<PairedExpression, readonly PairKey[]> = {
+const MOVES: Record<PairedExpression, readonly PairKey[]> = {
   forehead: ['browOuterUp'],
   eyeClosure: ['eyeBlink'],
   smile: ['mouthSmile'],

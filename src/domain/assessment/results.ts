@@ -8,7 +8,7 @@ export type Withheld = Reason | 'notRecorded' | 'unclearStart' | 'noAffectedSide
 
 export type Figure = number | Withheld;
 
-export interface Watched {
+interface Watched {
   pair: PairKey;
   excursion: BySide<number>;
 }

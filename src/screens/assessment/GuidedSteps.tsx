@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { CaptureGate } from '../../components/capture/CaptureGate';
 import { FaceHint } from '../../components/capture/FaceHint';
@@ -12,6 +12,7 @@ import { STEPS } from '../../domain/assessment/protocol';
 import { useGuide } from '../../hooks/useGuide';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSideCheckOffer } from '../../hooks/useSideCheckOffer';
 import type { BegunAssessment } from '../../services/assessment/progress';
 import type { Question } from '../../utils/ask';
 import { toast } from '../../utils/toast';
@@ -37,7 +38,10 @@ export function GuidedSteps({
   const navigation = useNavigation();
   const guide = useGuide();
   const run = useAssessmentRun(assessment, finish);
-  const running = run.mode === 'running' || run.mode === 'saving';
+  const sideCheckOffer = useSideCheckOffer();
+  // No step may start while the gate offers the side check, or run on behind it.
+  const held = !useIsFocused() || sideCheckOffer !== null;
+  const running = !held && (run.mode === 'running' || run.mode === 'saving');
   const allowLeaving = useLeaveGuard(running, LEAVE, run.recorder.discard);
   useKeepAwake(running);
 
@@ -101,7 +105,7 @@ export function GuidedSteps({
             <StepButtons guide={guide} run={run} />
           </>
         ) : (
-          <StoppedStep run={run} />
+          !held && <StoppedStep run={run} />
         )}
       </CaptureGate>
     </PictureScreen>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { PractisedList } from '../../components/practice/PractisedList';
 import { Button, ButtonRow } from '../../components/ui/Button';
@@ -59,7 +59,12 @@ export function Finished({ subjectId, run }: { subjectId: string; run: PracticeR
           icon="flower-tulip-outline"
           title="Nothing was counted this time"
           message="That is quite all right. It helps to sit in good light, with the phone at the height of your face."
-        />
+        >
+          <Button
+            label="Start again"
+            onPress={() => navigation.dispatch(StackActions.replace('Practice'))}
+          />
+        </EmptyState>
       ) : (
         <>
           <EmptyState

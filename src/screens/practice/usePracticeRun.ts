@@ -1,10 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { releaseCall } from '../../domain/assessment/protocol';
 import { movementsOf, type EndedBout } from '../../domain/practice/bout';
 import { takeFacts } from '../../domain/take';
 import { useCue } from '../../hooks/useCue';
 import { useDatabase } from '../../hooks/useDatabase';
-import { useLiveFace } from '../../hooks/useLiveFace';
+import { LiveFaceContext } from '../../hooks/useLiveFace';
 import { useServices } from '../../hooks/useServices';
 import { savePractice } from '../../services/database/practices';
 import type { Exercise } from '../../types/model/practice';
@@ -12,7 +12,7 @@ import { messageOf } from '../../utils/errors';
 import { newId } from '../../utils/ids';
 import { toast } from '../../utils/toast';
 
-export interface DatedBout extends EndedBout {
+interface DatedBout extends EndedBout {
   id: string;
   startedAt: number;
   durationMs: number;
@@ -44,7 +44,7 @@ export function usePracticeRun(
   const db = useDatabase();
   const cue = useCue();
   const tracker = useServices().tracker.profile;
-  const { onInterruption } = useLiveFace();
+  const { onInterruption } = useContext(LiveFaceContext)!;
   const [mode, setMode] = useState<PracticeRun['mode']>(startAtOnce ? 'running' : 'waiting');
   const [at, setAt] = useState(0);
   const [bouts, setBouts] = useState<DatedBout[]>([]);

@@ -6,7 +6,7 @@ import { createCell, type Cell } from '../../utils/cell';
 import type { Unsubscribe } from '../../utils/signal';
 import type { FrameFeed } from '../tracking/faceTracker';
 
-export interface Follower {
+interface Follower {
   onPhase(phase: Phase): void;
   /** Each frame between the introduction and the end, with the cues' time. */
   onFrame?(frame: Frame, tMs: number, phase: Phase): void;
