@@ -93,7 +93,11 @@ export function GuidedSteps({
         </>
       }
     >
-      <CaptureGate recording subjectId={assessment.subjectId}>
+      <CaptureGate
+        recording
+        canRetake={!running && run.recorded.length === 0}
+        subjectId={assessment.subjectId}
+      >
         {running ? (
           <>
             <RunningStep

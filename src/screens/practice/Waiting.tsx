@@ -16,7 +16,7 @@ export function Waiting({ subjectId, exercises, onStart }: Props): ReactNode {
   const { navigate } = useNavigation();
   return (
     <>
-      <CaptureGate canRetake subjectId={subjectId}>
+      <CaptureGate recording canRetake subjectId={subjectId}>
         <CueWords call="Ready when you are" detail={describeRoutine(exercises)} />
         <Button kind="main" icon="play" label="Start" onPress={onStart} />
       </CaptureGate>
