@@ -13,6 +13,7 @@ const LACKING = [
 /** Each was read: it is the library's own, behind a check, or in a part that the app never calls. */
 const HARMLESS: Record<string, string[]> = {
   'react-native': ['structuredClone'],
+  '@ungap/structured-clone': ['structuredClone'],
   'react-hook-form': ['crypto'],
   fflate: ['Worker', 'TextDecoder'],
   '@cantoo/pdf-lib': ['crypto'],

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { dirname } from 'node:path';
 import { Language, Parser, type Node } from 'web-tree-sitter';
 import { IOS, KOTLIN, filesIn, read } from './tools';
 
@@ -11,6 +12,7 @@ function withoutCpp(source: string): string {
     .replaceAll(' &)', ')');
 }
 
+const GRAMMARS = dirname(require.resolve('tree-sitter-wasms/package.json'));
 const LANGUAGES = [
   { grammar: 'swift', paths: filesIn(IOS, /\.swift$/), prepare: String },
   { grammar: 'objc', paths: filesIn(IOS, /\.mm$/), prepare: withoutCpp },
@@ -27,8 +29,7 @@ export async function checkSyntax(): Promise<string> {
   const parser = new Parser();
   const faults: string[] = [];
   for (const { grammar, paths, prepare } of LANGUAGES) {
-    const wasm = require.resolve(`tree-sitter-wasms/out/tree-sitter-${grammar}.wasm`);
-    parser.setLanguage(await Language.load(wasm));
+    parser.setLanguage(await Language.load(`${GRAMMARS}/out/tree-sitter-${grammar}.wasm`));
     for (const path of paths) {
       const root = parser.parse(prepare(read(path)))!.rootNode;
       if (root.hasError) {

@@ -5,7 +5,9 @@ import { LOCATIONS } from '../../src/domain/locations';
 import { pitchOf, rollOf, yawOf } from '../../src/domain/rotation';
 import { createArcoreTracker } from '../../src/services/tracking/arcoreTracker';
 import { createArkitTracker } from '../../src/services/tracking/arkitTracker';
+import type { Pose } from '../standins/faceScript';
 import { nativeFaceTracker } from '../standins/nativeFaceTracker';
+import { loadSightings } from '../support/studio/sightings';
 
 /** Carries one axis towards another. */
 function turn(vector: number[], from: number, towards: number, degrees: number) {
@@ -103,6 +105,43 @@ it('reads any pose of the head back from its matrix, at any scale', () => {
 });
 
 describe('ARCore', () => {
+  const [sight] = loadSightings();
+
+  /** A still face, for the resting face, and then the pose. */
+  function throughArcore(pose: Pose, head: number[] = []) {
+    const phone = nativeFaceTracker();
+    let last!: Frame;
+    createArcoreTracker(phone.native).onFrame(frame => (last = frame));
+    [...Array(60).fill({}), pose].forEach((each, at) => {
+      const { landmarks, width, height } = sight(each);
+      phone.sendLandmarks({
+        ...FACING,
+        landmarks: Array.from(landmarks),
+        width,
+        height,
+        head,
+        timestampMs: at * 33,
+      });
+    });
+    return last;
+  }
+
+  it('keeps a left smile on the left', () => {
+    const frame = throughArcore({ mouthSmileLeft: 1 });
+    expect(frame[CHANNEL.mouthSmileLeft] - frame[CHANNEL.mouthSmileRight]).toBeGreaterThan(0.3);
+  });
+
+  // Its picture is not mirrored, so the screen's right is the subject's left.
+  it.each([
+    ['headYaw', 20, { noseRight: 20 }],
+    ['headPitch', 15, { noseDown: 15 }],
+    ['headRoll', 15, { crownLeft: 15 }],
+  ] as const)('gives %s the sign that landmarks alone give it', (key, degrees, turned) => {
+    const pose = { [key]: degrees };
+    expect(throughArcore(pose, matrix(turned))[CHANNEL[key]]).toBeCloseTo(degrees);
+    expect(throughArcore(pose)[CHANNEL[key]]).toBeGreaterThan(degrees / 3);
+  });
+
   it('keeps sending frames, untracked, while there is no face', () => {
     const phone = nativeFaceTracker();
     const seen: number[][] = [];
