@@ -1,5 +1,5 @@
 import type { SideMapping } from '../domain/sides';
-import { sideCheckStatement } from '../services/database/recordingEdits';
+import { sideCheckStatements } from '../services/database/recordingEdits';
 import { listRecordings } from '../services/database/recordings';
 import { settingStatement } from '../services/database/settings';
 import { deleteSubject } from '../services/database/subjects';
@@ -14,7 +14,7 @@ export function sidesConfirmed(sidesChecked: SideMapping): AppThunk {
     const { preferences } = getState();
     await db.write([
       settingStatement(preferencesSlice.name, { ...preferences, sidesChecked }),
-      sideCheckStatement(preferences.installId, services.tracker.profile.id, sidesChecked),
+      ...sideCheckStatements(preferences.installId, services.tracker.profile.id, sidesChecked),
     ]);
     dispatch(preferencesChanged({ sidesChecked }));
   };

@@ -6,7 +6,7 @@ import { createSignal } from '../../src/utils/signal';
 import { SCRIPTED, writePose, type FaceScript } from './faceScript';
 
 /** Frames without end, by their number. */
-export interface FrameSource {
+interface FrameSource {
   timeOf(index: number): number;
   frameOf(index: number): Frame;
 }
@@ -19,7 +19,7 @@ export interface ScriptedTracker extends FaceTracker {
 type Options = Partial<FaceTracker> & { speed?: number };
 
 /** Plays frames at their own times, `speed` times as fast. None is skipped when timers run late. */
-export function playingTracker(
+function playingTracker(
   source: FrameSource,
   { speed = 1, ...overrides }: Options = {},
 ): ScriptedTracker {

@@ -46,7 +46,13 @@ export function Header({
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" colour={glass ? 'text' : 'secondary'} centred numberOfLines={2}>
+          <Text
+            variant="caption"
+            colour={glass ? 'text' : 'secondary'}
+            centred
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
             {subtitle}
           </Text>
         )}

@@ -14,7 +14,7 @@ interface Props<Data> {
   children(data: Data): ReactNode;
 }
 
-export const Spinner = (): ReactNode => (
+const Spinner = (): ReactNode => (
   <ActivityIndicator aria-label="Loading" color={palette.accent} style={styles.spinner} />
 );
 

@@ -28,7 +28,11 @@ export function Tabs<Value extends string>({ tabs, value, onChoose }: Props<Valu
             onPress={() => onChoose(tab.value)}
             style={[styles.tab, chosen && styles.chosen]}
           >
-            <Text variant="label" colour={chosen ? 'text' : 'secondary'}>
+            <Text
+              variant="label"
+              colour={chosen ? 'text' : 'secondary'}
+              maxFontSizeMultiplier={1.2}
+            >
               {tab.label}
             </Text>
             {tab.done && <Icon name="check" size={16} colour="success" />}

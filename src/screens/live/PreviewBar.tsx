@@ -69,10 +69,15 @@ export function PreviewBar(): ReactNode {
             {label}
           </Text>
         </Select>
-        {measured && <Reading location={location} />}
+        {measured && <Reading key={index} location={location} />}
       </View>
       {measured ? (
-        <LiveBar feed={feed} levelOf={levelOf} colour={side === 'none' ? 'accent' : side} />
+        <LiveBar
+          key={index}
+          feed={feed}
+          levelOf={levelOf}
+          colour={side === 'none' ? 'accent' : side}
+        />
       ) : (
         <Text variant="small" colour="secondary">
           Not measured by this tracker

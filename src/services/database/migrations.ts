@@ -116,6 +116,9 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       startedAt INTEGER NOT NULL,
       durationMs INTEGER NOT NULL,
       tracker TEXT NOT NULL,
+      installId TEXT,
+      sidesMadeWith TEXT,
+      sidesChecked TEXT,
       movements TEXT NOT NULL,
       updatedAt INTEGER NOT NULL
     )`,

@@ -66,14 +66,14 @@ export async function recoverRecordings(db: Database): Promise<number> {
 }
 
 /** Applies a side check to all that this installation recorded with the tracker that was checked. */
-export function sideCheckStatement(
+export function sideCheckStatements(
   installId: string,
   trackerId: string,
   mapping: SideMapping,
-): Statement {
-  return {
-    sql: `UPDATE recordings SET sidesChecked = ?, updatedAt = ?
+): Statement[] {
+  return ['recordings', 'practices'].map(table => ({
+    sql: `UPDATE ${table} SET sidesChecked = ?, updatedAt = ?
           WHERE installId = ? AND json_extract(tracker, '$.id') = ?`,
     params: [JSON.stringify(mapping), Date.now(), installId, trackerId],
-  };
+  }));
 }

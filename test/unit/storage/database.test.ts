@@ -5,7 +5,7 @@ import { openDatabase } from '../../../src/services/database/database';
 import {
   deleteRecordings,
   moveRecordings,
-  sideCheckStatement,
+  sideCheckStatements,
 } from '../../../src/services/database/recordingEdits';
 import { getRecording, listRecordings } from '../../../src/services/database/recordings';
 import { deleteSubject, saveSubject } from '../../../src/services/database/subjects';
@@ -145,9 +145,9 @@ test('a side check corrects this device’s earlier recordings, and no others', 
     ];
   }
   expect(await read(ours)).toEqual([1, 1, 1]);
-  await db.write([sideCheckStatement('here', 'scripted', { ...UNSWAPPED, pairs: true })]);
+  await db.write(sideCheckStatements('here', 'scripted', { ...UNSWAPPED, pairs: true }));
   expect(await read(ours)).toEqual([0, 1, 2]);
   expect(await read(theirs)).toEqual([1, 1, 1]);
-  await db.write([sideCheckStatement('here', 'scripted', UNSWAPPED)]);
+  await db.write(sideCheckStatements('here', 'scripted', UNSWAPPED));
   expect(await read(ours)).toEqual([1, 1, 1]);
 });
