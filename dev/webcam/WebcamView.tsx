@@ -6,7 +6,10 @@ import type { Cell } from '../../src/utils/cell';
 const MIRROR: CSSProperties = {
   position: 'absolute',
   width: '100%',
-  height: '100%',
+  // A landscape picture at full height would put the mouth behind the controls.
+  top: '6%',
+  height: '66%',
+  maskImage: 'linear-gradient(transparent, black 12%, black 90%, transparent)',
   objectFit: 'cover',
   transform: 'scaleX(-1)',
   // The browser's own menu could save a frame, or float a sharp one in a window.

@@ -9,7 +9,7 @@ import { Text } from '../ui/Text';
 
 /** `sketch` places the drawn face in its frame as the camera sees the real one. */
 const ADVICE: Record<RestAdvice, { call: string; detail: string; sketch?: string }> = {
-  noFace: { call: 'Look at the camera', detail: 'Hold it level with your eyes, in even light.' },
+  noFace: { call: 'Look at the camera', detail: 'Hold it at eye level, in good light.' },
   closer: {
     call: 'Come a little closer',
     detail: 'About the length of your forearm is best.',
@@ -22,7 +22,7 @@ const ADVICE: Record<RestAdvice, { call: string; detail: string; sketch?: string
   },
   straight: {
     call: 'Face straight ahead',
-    detail: 'Turn until both sides of your face are in view.',
+    detail: 'Keep both sides in view.',
     sketch: 'rotate(14) scale(0.75 1)',
   },
   openEyes: { call: 'Open your eyes', detail: 'Just as they are when you rest.' },
