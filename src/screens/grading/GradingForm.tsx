@@ -7,6 +7,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Tabs } from '../../components/ui/Tabs';
 import { Text } from '../../components/ui/Text';
 import type { AssessmentStep } from '../../domain/expressions';
+import { SIDE_NAMES } from '../../domain/locations';
 import { NON_AFFILIATION } from '../../domain/statements';
 import { SECTIONS, SECTION_KEYS } from '../../domain/sunnybrook/form';
 import { nextUnscored, type GradingDraft } from '../../domain/sunnybrook/grading';
@@ -54,7 +55,7 @@ export function GradingForm({ subject, recordings, draft, gradingId }: Props): R
   return (
     <Screen
       title={GRADING_TITLE}
-      subtitle={side ? `${subject.code} · ${side} side` : subject.code}
+      subtitle={side ? `${SIDE_NAMES[side]} side · ${subject.code}` : subject.code}
       leading="close"
       actions={
         <IconButton

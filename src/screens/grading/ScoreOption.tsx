@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.quiet,
   },
   worded: {
-    minWidth: '48.5%',
+    minWidth: '49%',
     maxWidth: '100%',
     justifyContent: 'space-between',
     gap: space.xs,

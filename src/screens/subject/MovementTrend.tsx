@@ -1,6 +1,7 @@
 import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TrendChart } from '../../components/charts/TrendChart';
+import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { layout } from '../../components/ui/layout';
 import { Loaded } from '../../components/ui/Loaded';
@@ -11,25 +12,30 @@ import { SHORT_NAMES } from '../../domain/assessment/wording';
 import { EXPRESSIONS, type Expression } from '../../domain/expressions';
 import { movementCharts } from '../../domain/progress/movementCharts';
 import { datesOf, eventMarks } from '../../domain/progress/trends';
+import type { History } from '../../domain/progress/visits';
 import { useSubjectAssessmentsQuery } from '../../store/queries/assessments';
-import type { SubjectEvent } from '../../types/model/event';
+import { useVisitResultsQuery } from '../../store/queries/history';
 import type { Subject } from '../../types/model/subject';
 
 const OPTIONS = EXPRESSIONS.map(value => ({ value, label: SHORT_NAMES[value] }));
 
-export function MovementTrend({
-  subject,
-  events,
-}: {
+/** Each visit is measured from its frames, so the older ones wait until they are asked for. */
+const RECENT = 10;
+
+interface Props extends Omit<History, 'gradings'> {
   subject: Subject;
-  events: SubjectEvent[];
-}): ReactNode {
+}
+
+export function MovementTrend({ subject, visits, events }: Props): ReactNode {
   const [expression, setExpression] = useState<Expression>('smile');
-  const query = useSubjectAssessmentsQuery(subject.id);
+  const [allWanted, setAllWanted] = useState(false);
+  const recent = useVisitResultsQuery(visits.slice(-RECENT).map(({ id }) => id));
+  const all = useSubjectAssessmentsQuery(subject.id, { skip: !allWanted });
+  const partial = visits.length > RECENT && !allWanted;
   const name = SHORT_NAMES[expression];
   return (
     <Card
-      title="Over time"
+      title={partial ? `Last ${RECENT} visits` : 'Over time'}
       style={styles.card}
       aside={
         <Select<Expression>
@@ -44,16 +50,17 @@ export function MovementTrend({
         </Select>
       }
     >
-      <Loaded query={query}>
-        {visits =>
-          movementCharts(visits, expression, subject.affectedSide).map(
-            ({ title, omitted, ...chart }) => (
+      <Loaded query={allWanted ? all : recent}>
+        {results =>
+          movementCharts(results, expression, subject.affectedSide).map(
+            ({ title, omitted, ...chart }, order) => (
               <Fragment key={title}>
                 <Text variant="label" colour="secondary" level={3}>
                   {title}
                 </Text>
                 <TrendChart
                   {...chart}
+                  hideEventKey={order > 0}
                   label={`${name}: ${title}`}
                   events={eventMarks(events, datesOf(chart.series))}
                 />
@@ -67,6 +74,9 @@ export function MovementTrend({
           )
         }
       </Loaded>
+      {partial && (
+        <Button label={`Chart all ${visits.length} visits`} onPress={() => setAllWanted(true)} />
+      )}
     </Card>
   );
 }

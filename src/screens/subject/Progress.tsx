@@ -39,7 +39,9 @@ export function Progress({ subject }: { subject: Subject }): ReactNode {
             ) : (
               <EmptyState icon="chart-timeline-variant" title="No visits yet" message={firstStep} />
             )}
-            {visits.length > 1 && <MovementTrend subject={subject} events={events} />}
+            {visits.length > 1 && (
+              <MovementTrend subject={subject} visits={visits} events={events} />
+            )}
             {latest && <VisitList visits={visits} gradings={gradings} canTrack={canTrack} />}
             <DiaryLink subjectId={subject.id} />
             <EventList subjectId={subject.id} events={events} />

@@ -5,7 +5,7 @@ import { EXPRESSIONS } from '../../domain/expressions';
 import { SIDES, SIDE_NAMES } from '../../domain/locations';
 import { sidesChart } from '../../domain/progress/movementCharts';
 import { gradingSeries } from '../../domain/progress/trends';
-import type { History } from '../../domain/progress/visits';
+import { hasUncheckedSides, type History } from '../../domain/progress/visits';
 import type { AssessmentResults } from '../../types/model/assessment';
 import { countOf } from '../../utils/format';
 import { FULL_WIDTH, drawAbsence, drawHeading, drawSmallPrint } from './blocks';
@@ -100,7 +100,9 @@ export function drawTrend(
   }
   const others = measured.length - alike.length;
   const coupled = PAIRED.filter(expression => assessed && latest && isCoupled(expression, latest));
+  const unchecked = assessed ? alike.filter(hasUncheckedSides).length : 0;
   const caveats = [
+    ...(unchecked > 0 ? [`Sides unchecked in ${countOf(unchecked, 'assessment')}.`] : []),
     ...coupled.map(
       expression =>
         `${SHORT_NAMES[expression]}: where the lines are close, ${WITHHELD_WORDS.coupled}.`,
