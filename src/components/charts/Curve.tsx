@@ -10,6 +10,9 @@ interface Props {
   stroke: Stroke;
 }
 
+/** A line with more points than this is drawn finer, or its peaks would run together. */
+const CROWDED_FROM = 900;
+
 export function strokeStyle({
   colour,
   dashes,
@@ -29,7 +32,11 @@ export function Curve({ area, points, stroke }: Props): ReactNode {
   // Round caps make a dot of a lone frame between two gaps, but also close up the dashes.
   const isBreak = (at: number): boolean => typeof points[at]?.y !== 'number';
   const hasLoneFrame = points.some((_, at) => isBreak(at - 1) && isBreak(at + 1));
-  const data = { ...strokeStyle(stroke), strokeLinecap: hasLoneFrame ? 'round' : 'butt' };
+  const data = {
+    ...strokeStyle(stroke),
+    ...(points.length > CROWDED_FROM && !stroke.faint && { strokeWidth: 1.25 }),
+    strokeLinecap: hasLoneFrame ? 'round' : 'butt',
+  };
   return (
     points.length > 1 && <VictoryLine standalone={false} {...area} data={points} style={{ data }} />
   );

@@ -20,28 +20,39 @@ interface Props {
 
 export const SIDE_COLUMNS: Column[] = SIDES.map(side => ({ name: SIDE_NAMES[side], colour: side }));
 
-/** A figure, or in smaller type the reason that there is none. */
-export function FigureCell({
-  text,
+const NONE = '–';
+const isReason = (cell: string): boolean => cell !== NONE && !/\d/.test(cell);
+
+/** Reasons are too long for a column, so they stand under their row: "A, B: not measured". */
+function reasonsIn({ cells }: FigureRow, columns: readonly Column[]): string[] {
+  return [...new Set(cells.filter(isReason))].map(reason => {
+    const names = columns.filter((_, at) => cells[at] === reason).map(({ name }) => name);
+    return `${names.join(', ')}: ${reason}`;
+  });
+}
+
+interface CellProps {
+  width: number;
+  role?: 'cell' | 'columnheader';
+}
+
+export function ColumnName({
+  name,
+  colour = 'secondary',
   width,
   role,
-}: {
-  text: string;
-  width: number;
-  role?: 'cell';
-}): ReactNode {
-  return /\d/.test(text) ? (
-    <Text role={role} variant="label" tabular style={[styles.cell, { minWidth: width }]}>
-      {text}
+}: Column & CellProps): ReactNode {
+  return (
+    <Text role={role} variant="caption" colour={colour} style={[styles.cell, { minWidth: width }]}>
+      {name}
     </Text>
-  ) : (
-    <Text
-      role={role}
-      variant="caption"
-      colour="secondary"
-      style={[styles.cell, { minWidth: width, flexShrink: 1 }]}
-    >
-      {text.replace(/ (?=\S+$)/, '\n')}
+  );
+}
+
+export function FigureCell({ text, width, role }: { text: string } & CellProps): ReactNode {
+  return (
+    <Text role={role} variant="label" tabular style={[styles.cell, { minWidth: width }]}>
+      {isReason(text) ? NONE : text}
     </Text>
   );
 }
@@ -63,16 +74,8 @@ export function FigureTable({ label, heading = label, columns, rows }: Props): R
           {heading}
         </Text>
         <View style={styles.cells}>
-          {columns.map(({ name, colour = 'secondary' }) => (
-            <Text
-              key={name}
-              role="columnheader"
-              variant="caption"
-              colour={colour}
-              style={[styles.cell, { minWidth: width }]}
-            >
-              {name}
-            </Text>
+          {columns.map(column => (
+            <ColumnName key={column.name} role="columnheader" width={width} {...column} />
           ))}
         </View>
       </View>
@@ -92,6 +95,17 @@ export function FigureTable({ label, heading = label, columns, rows }: Props): R
               <FigureCell key={at} role="cell" text={cell} width={width} />
             ))}
           </View>
+          {reasonsIn(row, columns).map(reason => (
+            <Text
+              key={reason}
+              aria-hidden
+              variant="caption"
+              colour="secondary"
+              style={styles.reason}
+            >
+              {reason}
+            </Text>
+          ))}
         </View>
       ))}
     </View>
@@ -102,6 +116,7 @@ const styles = StyleSheet.create({
   table: { gap: space.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   label: { flexGrow: 1, minWidth: 'auto' },
+  reason: { width: '100%' },
   cells: { maxWidth: '100%', marginLeft: 'auto', flexDirection: 'row', alignItems: 'center' },
   cell: { flexShrink: 0, paddingLeft: space.sm, textAlign: 'right' },
 });

@@ -5,10 +5,8 @@ import { SHUT_FROM, findBlinks } from './blinks';
 import type { Figure } from './figure';
 import { firstFrom, traceOf, trackedFrames, whyUnreadable, type Span, type Tracked } from './trace';
 
-export const GAZE_DIRECTIONS = ['up', 'down', 'left', 'right'] as const;
-
 /** Degrees from straight ahead, towards the subject's own left and right. */
-export type GazeRange = Record<(typeof GAZE_DIRECTIONS)[number], Figure>;
+export type GazeRange = Record<'up' | 'down' | Side, Figure>;
 
 /** A direction has to be held this long, so that a stray frame does not set the range. */
 const HOLD_MS = 100;

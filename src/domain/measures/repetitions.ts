@@ -23,7 +23,7 @@ const LEAST_SHARE = 0.3;
 const SPEED_WINDOW_MS = 60;
 
 /** Its span is the time spent beyond half its height. */
-export interface Repetition extends Span {
+interface Repetition extends Span {
   /** Its highest value, above rest. */
   size: number;
   /** The fastest rise, in the location's 0 to 1 a second. */

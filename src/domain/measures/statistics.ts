@@ -42,14 +42,6 @@ export function median(values: ArrayLike<number>): number {
   return count === 0 ? NaN : (select(copy, (count - 1) >> 1) + select(copy, count >> 1)) / 2;
 }
 
-export function mean(values: ArrayLike<number>): number {
-  let sum = 0;
-  for (let at = 0; at < values.length; at++) {
-    sum += values[at];
-  }
-  return sum / values.length;
-}
-
 export function clamp(value: number, low: number, high: number): number {
   return Math.min(high, Math.max(low, value));
 }

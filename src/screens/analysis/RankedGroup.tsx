@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FigureCell, useColumnWidth } from '../../components/charts/FigureTable';
+import { ColumnName, FigureCell, useColumnWidth } from '../../components/charts/FigureTable';
 import { Card } from '../../components/ui/Card';
 import { layout } from '../../components/ui/layout';
 import { Press } from '../../components/ui/Press';
@@ -72,7 +72,7 @@ export function RankedGroup({ group, rows, onOpen }: Props): ReactNode {
       <View>
         <View style={[styles.cells, styles.headings]}>
           {columns.map(name => (
-            <FigureCell key={name} text={name} width={width} />
+            <ColumnName key={name} name={name} width={width} />
           ))}
         </View>
         {rows.map(row => {
@@ -91,11 +91,7 @@ export function RankedGroup({ group, rows, onOpen }: Props): ReactNode {
                 </Text>
                 <View style={styles.cells}>
                   {figures.map((figure, at) => (
-                    <FigureCell
-                      key={at}
-                      text={typeof figure === 'number' ? figureText(figure) : '–'}
-                      width={at === 0 ? 0 : width}
-                    />
+                    <FigureCell key={at} text={figureText(figure)} width={at === 0 ? 0 : width} />
                   ))}
                 </View>
               </View>

@@ -37,7 +37,7 @@ export function InStep({ takes, site, comparable }: Props): ReactNode {
     <>
       <Masks takes={shown} playback={playback} />
       <Transport playback={playback}>
-        <Sparkline behind={shown[0]} take={shown[1]} indices={site.indices} />
+        {comparable && <Sparkline behind={shown[0]} take={shown[1]} indices={site.indices} />}
       </Transport>
       <Charts takes={shown} site={site} comparable={comparable} onRead={showMoment} />
       <Toggle
