@@ -5,6 +5,7 @@ import { takeFacts } from '../../domain/take';
 import { useCue } from '../../hooks/useCue';
 import { useDatabase } from '../../hooks/useDatabase';
 import { LiveFaceContext } from '../../hooks/useLiveFace';
+import { useRecordingCircumstances } from '../../hooks/useRecordingCircumstances';
 import { useServices } from '../../hooks/useServices';
 import { savePractice } from '../../services/database/practices';
 import type { Exercise } from '../../types/model/practice';
@@ -43,6 +44,7 @@ export function usePracticeRun(
 ): PracticeRun {
   const db = useDatabase();
   const cue = useCue();
+  const circumstances = useRecordingCircumstances();
   const tracker = useServices().tracker.profile;
   const { onInterruption } = useContext(LiveFaceContext)!;
   const [mode, setMode] = useState<PracticeRun['mode']>(startAtOnce ? 'running' : 'waiting');
@@ -63,12 +65,16 @@ export function usePracticeRun(
     const all = latest.current;
     const [{ id, startedAt }] = all;
     const durationMs = all.reduce((sum, bout) => sum + bout.durationMs, 0);
+    const { installId, sidesMadeWith, sidesChecked } = circumstances();
     await savePractice(db, {
       id,
       subjectId,
       startedAt,
       durationMs,
       tracker,
+      installId,
+      sidesMadeWith,
+      sidesChecked,
       movements: movementsOf(all),
     });
     setInDiary(true);

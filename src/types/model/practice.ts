@@ -2,6 +2,7 @@ import type { Figure } from '../../domain/assessment/results';
 import type { Expression } from '../../domain/expressions';
 import type { BySide } from '../../domain/locations';
 import type { TrackerProfile } from '../../domain/take';
+import type { Recording } from './recording';
 
 export interface Exercise {
   expression: Expression;
@@ -29,8 +30,8 @@ export interface PractisedMovement {
   size: Figure;
 }
 
-/** One entry in the diary. */
-export interface Practice {
+/** One entry in the diary. A side check corrects it as it does a recording. */
+export interface Practice extends Pick<Recording, 'installId' | 'sidesMadeWith' | 'sidesChecked'> {
   id: string;
   subjectId: string;
   startedAt: number;

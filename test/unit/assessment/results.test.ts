@@ -13,7 +13,7 @@ import {
 import {
   deleteRecordings,
   moveRecordings,
-  sideCheckStatement,
+  sideCheckStatements,
 } from '../../../src/services/database/recordingEdits';
 import { listRecordings } from '../../../src/services/database/recordings';
 import { saveSubject } from '../../../src/services/database/subjects';
@@ -62,9 +62,9 @@ test('results follow an edited affected side without reading a frame again', asy
 test('results follow a side correction', async () => {
   const { db, smile } = await assessed();
   const { left, right } = (await smile()).excursion;
-  await db.write([
-    sideCheckStatement('here', SCRIPTED.id, { pairs: true, directions: true, angles: true }),
-  ]);
+  await db.write(
+    sideCheckStatements('here', SCRIPTED.id, { pairs: true, directions: true, angles: true }),
+  );
   expect((await smile()).excursion).toEqual({ left: right, right: left });
 });
 

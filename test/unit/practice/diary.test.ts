@@ -4,8 +4,10 @@ import { createBout, movementsOf } from '../../../src/domain/practice/bout';
 import { trendsOf } from '../../../src/domain/practice/diary';
 import { STARTING_ROUTINE, minutesOf, newExercise } from '../../../src/domain/practice/routine';
 import { describeLatest } from '../../../src/domain/practice/wording';
+import { UNSWAPPED } from '../../../src/domain/sides';
 import { takeFacts } from '../../../src/domain/take';
 import { listPractices, savePractice } from '../../../src/services/database/practices';
+import { sideCheckStatements } from '../../../src/services/database/recordingEdits';
 import { routines, saveRoutine } from '../../../src/services/database/routines';
 import { deleteSubject } from '../../../src/services/database/subjects';
 import { loadPractiser, setUpPractice } from '../../../src/services/practice/practiser';
@@ -39,6 +41,9 @@ const practiceOf = (subjectId: string, startedAt: number, tracker = SCRIPTED) =>
   startedAt,
   updatedAt: startedAt,
   durationMs: 7000,
+  installId: 'here',
+  sidesMadeWith: UNSWAPPED,
+  sidesChecked: null,
   tracker,
   movements: [smileUntil(7000)!.movement],
 });
@@ -83,4 +88,18 @@ test('the diary and the routine go with their subject', async () => {
   expect(await listPractices(db, id)).toHaveLength(1);
   await deleteSubject(db, id);
   expect([await listPractices(db, id), await routines.get(db, id)]).toEqual([[], null]);
+});
+
+test("a side check corrects this phone's entries, and no other's", async () => {
+  const db = await memoryDatabase();
+  const { id } = await addSubject(db);
+  const practice = practiceOf(id, 1);
+  await savePractice(db, practice);
+  await savePractice(db, { ...practiceOf(id, 2), installId: 'elsewhere' });
+  await db.write(sideCheckStatements('here', SCRIPTED.id, { ...UNSWAPPED, pairs: true }));
+  const { left, right } = practice.movements[0].excursion;
+  expect((await listPractices(db, id)).map(({ movements }) => movements[0].excursion)).toEqual([
+    { left: right, right: left },
+    { left, right },
+  ]);
 });
