@@ -9,7 +9,7 @@ export interface Type {
   align?: 'left' | 'centre' | 'right';
 }
 
-export interface Stroke {
+interface Stroke {
   ink?: Ink;
   weight?: number;
   dashes?: number[];
