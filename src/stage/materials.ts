@@ -1,4 +1,4 @@
-import { Color, Vector3, type Matrix4, type ShaderMaterial } from 'three';
+import { Color, MathUtils, Vector3, type Matrix4, type ShaderMaterial } from 'three';
 import { avatarOf, backgroundOf, maskColours } from '../config/mask';
 import { REGIONS } from '../domain/locations';
 import type { StageLook } from '../types/stage';
@@ -21,6 +21,11 @@ const WIREFRAME_SHARES: Record<string, number> = {
 
 export function isDrawn({ name }: Part, { style, hiddenSide }: StageLook): boolean {
   return name === 'cap' ? hiddenSide !== null : style === 'avatar' || IN_EVERY_STYLE.includes(name);
+}
+
+/** Darker skin gets more of the key light, as a photographer would give it. */
+function exposureFor(skinTint: string): number {
+  return MathUtils.clamp((0.25 / new Color(skinTint).g) ** 0.3, 1, 1.6);
 }
 
 function colourOf({ name, material }: Part, look: StageLook): Color {
@@ -51,6 +56,7 @@ export function dress(
   const { light } = backgroundOf(look.backgroundId);
   // The Blinn-Phong highlight that is nearest to the file's roughness.
   const shininess = Math.min(2 / material.roughness ** 4, 900);
+  const exposure = isSkin ? exposureFor(look.skinTint) : 1;
   const values = {
     joints,
     colour: wire ? new Color(maskColours.wire) : colourOf(part, look),
@@ -59,7 +65,7 @@ export function dress(
     colourMap: material.map,
     reliefMap: material.normalMap,
     reliefScale: material.normalScale,
-    keyLight: new Color(light.key),
+    keyLight: new Color(light.key).multiplyScalar(exposure),
     skyLight: new Color(light.sky),
     groundLight: new Color(light.ground),
     scatter: isSkin ? SKIN_SCATTER : new Vector3(),

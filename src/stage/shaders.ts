@@ -30,7 +30,7 @@ varying float vOpenness;
   // The heat map over the highlights, premultiplied.
   vec4 mark() {
     float inRegion = dot(_regions_a, highlighted[0]) + dot(_regions_b, highlighted[1]);
-    vec4 highlight = vec4(highlightColour, 1.0) * 0.72 * min(inRegion, 1.0);
+    vec4 highlight = vec4(highlightColour, 1.0) * 0.62 * min(inRegion, 1.0);
     float heat = min(travel * heatPerMetre, 1.0);
     vec3 warm = mix(heatColours[0], heatColours[1], smoothstep(0.15, 0.55, heat));
     vec3 hot = mix(warm, heatColours[2], smoothstep(0.55, 1.0, heat));
@@ -97,7 +97,8 @@ const vec3 HALFWAY = normalize(TO_KEY + vec3(0.0, 0.0, 1.0));
 #endif
 
 vec3 lit(vec3 surface) {
-  vec3 normal = normalize(gl_FrontFacing ? vNormal : -vNormal);
+  // The back of a strand of hair is lit like its front, or the two would show as patches.
+  vec3 normal = normalize(vec3(vNormal.xy, abs(vNormal.z)));
   #ifdef RELIEF
     normal = withRelief(normal);
   #endif

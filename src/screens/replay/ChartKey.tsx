@@ -12,7 +12,7 @@ export function ChartKey({ site }: { site: Site }): ReactNode {
       {site.indices.length > 1 &&
         SIDES.map(side => (
           <Text key={side} variant="caption" colour={side}>
-            {`${LINES[side]} ${SIDE_NAMES[side]}  `}
+            {`${LINES[side]} ${SIDE_NAMES[side]}\u2002`}
           </Text>
         ))}
       {site.label}
