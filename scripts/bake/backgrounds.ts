@@ -14,10 +14,10 @@ const BRIGHTEST = 6;
 
 /** The mean brightness at the horizon, and the share of a turn that brings the best view behind. */
 const VIEWS: Record<string, { brightness: number; turn: number }> = {
-  dawn: { brightness: 0.3, turn: 0 },
-  park: { brightness: 0.3, turn: 0 },
-  sunrise: { brightness: 0.33, turn: 0 },
-  venice: { brightness: 0.28, turn: 0 },
+  dawn: { brightness: 0.3, turn: 0.88 },
+  park: { brightness: 0.34, turn: 0.05 },
+  sunrise: { brightness: 0.36, turn: 0.02 },
+  venice: { brightness: 0.26, turn: 0.52 },
 };
 
 function readPanorama(id: string): { colours: Color[]; width: number; height: number } {
@@ -46,7 +46,13 @@ export async function bakeBackground(id: string): Promise<{ panorama: Buffer; th
     average(horizon.map(({ r, g, b }) => Math.log(Math.max(0.001, (r + g + b) / 3) || 1))),
   );
   const toneMap = (value: number): number =>
-    1 - Math.exp(-Math.min(BRIGHTEST, (Math.abs(value) * VIEWS[id].brightness) / typical));
+    1 -
+    Math.exp(
+      -Math.min(
+        BRIGHTEST,
+        Number.isNaN(value) ? BRIGHTEST : (Math.abs(value) * VIEWS[id].brightness) / typical,
+      ),
+    );
   const bytes = new Uint8ClampedArray(
     colours.flatMap(({ r, g, b }) => srgbBytes(new Color(toneMap(r), toneMap(g), toneMap(b)))),
   );

@@ -5,7 +5,7 @@ import { BASE_POINTS, LEFT_EYE_JOINT, readTarget } from '../source/makeHuman';
 import { LIP_LINE, SKIN_VERTICES, VERTEX, WATERLINE } from '../source/topology';
 import { bothSides, mirrored, mix, moved, type Field } from './field';
 import { closeGap } from './openings';
-import { sculpt } from './sculpt';
+import { leftEar, sculpt } from './sculpt';
 
 /** Every head is scaled to this height, so that one camera frames them all. */
 const HEAD_HEIGHT_MM = 222;
@@ -17,6 +17,7 @@ export interface Face extends Record<keyof typeof VERTEX, Vector3> {
   /** The centre of the left eyeball. */
   eye: Vector3;
   eyeRadius: number;
+  ear: Vector3;
 }
 
 /** One of MakeHuman's expression units. */
@@ -43,10 +44,12 @@ function identity(look: Look): Field {
 function kindness(look: Look): Field {
   return mix(
     [0.4, readTarget('mouth/mouth-angles-up')],
+    [0.3 * (1 - look.age), readTarget('mouth/mouth-lowerlip-volume-deflate')],
     [0.25, bothSides(readTarget('cheek/l-cheek-trans-vert-up'))],
     [look.cheekFullness, bothSides(readTarget('cheek/l-cheek-volume-inflate'))],
     [look.eyeOpening, bothSides(unit(look, 'eye-left-opened-up'))],
-    [0.2, bothSides(unit(look, 'eyebrows-left-inner-up'))],
+    [0.12, bothSides(unit(look, 'eyebrows-left-inner-up'))],
+    [0.3 * look.age, bothSides(unit(look, 'eyebrows-left-extern-up'))],
   );
 }
 
@@ -67,11 +70,11 @@ export function shapeFace(look: Look): Face {
   );
   const points = moved(
     even,
-    closeGap(even, LIP_LINE, { upperShare: 0.4, reachMm: 14, overlapMm: 0.4 }),
+    closeGap(even, LIP_LINE, { upperShare: 0.4, reachMm: 14, overlapMm: 0.15 }),
   );
 
   const lids = [...WATERLINE.upper, ...WATERLINE.lower];
   const eyeRadius = average(lids.map(vertex => points[vertex].distanceTo(eye))) - 0.8;
   const landmarks = Object.entries(VERTEX).map(([name, vertex]) => [name, points[vertex]]);
-  return { ...Object.fromEntries(landmarks), look, points, eye, eyeRadius };
+  return { ...Object.fromEntries(landmarks), look, points, eye, eyeRadius, ear: leftEar(body) };
 }

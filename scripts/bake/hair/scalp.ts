@@ -1,6 +1,6 @@
 import { MathUtils, type Vector3 } from 'three';
 import type { Face } from '../face/face';
-import { centreOf, pointAtX, vec } from '../maths';
+import { pointAtX, vec } from '../maths';
 import { SKIN_VERTICES } from '../source/topology';
 
 /** The hairline's height in millimetres, by degrees round the head. The ear is at 90. */
@@ -44,10 +44,10 @@ export interface Scalp {
   lifted: (point: Vector3, liftMm: number) => Vector3;
 }
 
-export function scalpOf({ points, look }: Face): Scalp {
+export function scalpOf({ points, look, ear }: Face): Scalp {
   const head = SKIN_VERTICES.map(vertex => points[vertex]).filter(({ y }) => y > -75);
-  const widest = Math.max(...head.map(({ x }) => x));
-  const centre = vec(0, 22, centreOf(head.filter(({ x, y }) => x > widest - 6 && y < 10)).z + 10);
+
+  const centre = vec(0, 22, ear.z + 10);
   const hairline = HAIRLINES[look.sex].map(([degrees, y]) => vec(degrees, y));
 
   const insideMm = ({ x, y, z }: Vector3): number => {

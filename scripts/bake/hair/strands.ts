@@ -22,8 +22,8 @@ export function straightStrands(): Promise<Buffer> {
       ramp(-0.02, 0.08, v),
       ramp(1, 0.72, v),
     );
-    const grey = 255 * (0.8 + 0.12 * strands(34) + 0.08 * strands(9));
-    return [grey, grey, grey, 255 * ramp(0, 0.5, fullness * 1.35 - 0.5 + 0.5 * strands(22))];
+    const grey = 255 * (0.8 + 0.14 * strands(24) + 0.1 * strands(7));
+    return [grey, grey, grey, 255 * ramp(0, 0.8, fullness * 1.3 - 0.45 + 0.45 * strands(28))];
   });
   return toPng(new Uint8ClampedArray(pixels));
 }

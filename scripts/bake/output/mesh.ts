@@ -90,7 +90,9 @@ export function meshOf(document: Document, face: Face, part: Part, poses: Pose[]
   const points = part.place(rest);
   const { uvs, colours, regions } = part;
   const attributes = {
-    POSITION: accessor(document, 'VEC3', new Float32Array(points.flatMap(inMetres))),
+    POSITION: part.surface.isBlended
+      ? quantised(document, 'int16', points.map(inMetres))
+      : accessor(document, 'VEC3', new Float32Array(points.flatMap(inMetres))),
     NORMAL: quantised(
       document,
       part.surface.isBlended ? 'int8' : 'int16',

@@ -30,11 +30,16 @@ function lips({ points, look, mouthCorner, upperLip }: Face): Layer {
     const height = y - pointAtX(meeting, x).y;
     const inside =
       ramp(0.5, -0.9, y - pointAtX(upper, x).y) *
-      ramp(-0.2, 2.4, y - pointAtX(lower, x).y) *
+      ramp(0.4, 3.4, y - pointAtX(lower, x).y) *
       ramp(1.5, -3, x - mouthCorner.x);
-    const furrows = 1 + 0.07 * noise(x * 1.1, y / 7, 0);
-    const lip = lipColour.clone().multiplyScalar(furrows * (0.86 + 0.22 * ramp(1, -3, height)));
-    colour.lerp(lip, 0.9 * inside);
+    const furrows = 1 + 0.1 * noise(x * 1.1, y / 7, 0);
+    const lip = lipColour.clone().multiplyScalar(furrows * (0.94 + 0.1 * ramp(1, -3, height)));
+    const gleam =
+      0.09 *
+      ramp(17, 2, x) *
+      ramp(2.6, 0, Math.abs(height + 4)) *
+      (1 + 0.6 * noise(x * 1.1, y / 4, 5));
+    colour.lerp(lip.addScalar(gleam * Math.sqrt(lipColour.r)), 0.9 * inside);
     colour.multiplyScalar(
       1 - 0.35 * ramp(1.4, 0, Math.abs(height)) * ramp(2.5, -1, x - mouthCorner.x),
     );
@@ -43,7 +48,7 @@ function lips({ points, look, mouthCorner, upperLip }: Face): Layer {
 
 function lidMargins({ points, eye, eyeRadius, look }: Face): Layer {
   const [upper, lower] = linesOf(points, LASH_LINE);
-  const widthMm = look.sex === 'female' ? 1.7 : 1.2;
+  const widthMm = look.sex === 'female' ? 1.3 : 0.85;
   return (colour, point) => {
     if (point.distanceTo(eye) > 26) {
       return;
@@ -54,7 +59,7 @@ function lidMargins({ points, eye, eyeRadius, look }: Face): Layer {
       WET_PINK,
       0.7 * Math.max(tearDuct, ramp(1.2, 0.4, point.distanceTo(eye) - eyeRadius)),
     );
-    tint(colour, LASH_ROOTS, 0.9 * pastTearDuct * ramp(widthMm, 0.4, distanceToLine(point, upper)));
+    tint(colour, LASH_ROOTS, 0.9 * pastTearDuct * ramp(widthMm, 0.2, distanceToLine(point, upper)));
     tint(
       colour,
       LASH_ROOTS,
@@ -89,11 +94,14 @@ function shave({ look, noseBase, throat }: Face): Layer {
 /** Roots under the hair, so that the hairline is soft and no bare scalp shows. */
 function scalp(face: Face): Layer {
   const { insideMm } = scalpOf(face);
-  const roots = new Color(face.look.hairColour).multiplyScalar(0.4);
+  const roots = new Color(face.look.hairColour).multiplyScalar(0.36);
   return (colour, point) => {
     const inside = insideMm(point);
     colour.multiplyScalar(1 - 0.14 * ramp(-14, 2, inside));
-    colour.lerp(roots, ramp(-2, 8, inside + 2.5 * grain(point, 0.9)));
+    colour.lerp(
+      roots,
+      ramp(-2, 5, inside + 2.5 * noise(point.x, point.y / 4, point.z / 2) + grain(point, 6)),
+    );
   };
 }
 
@@ -105,6 +113,6 @@ export function complexion(face: Face, natural: Color): (point: Vector3, tone: C
       ramp(-55, -20, point.z) * ramp(-6, 12, point.y - face.chin.y) * ramp(62, 42, point.y);
     const colour = tint(natural.clone(), tone, 0.7 * onFace);
     layers.forEach(layer => layer(colour, point));
-    return colour.multiplyScalar(1 + 0.035 * grain(point, 0.7) + 0.02 * grain(point, 2.2));
+    return colour.multiplyScalar(1 + 0.05 * grain(point, 0.7) + 0.028 * grain(point, 2.2));
   };
 }

@@ -72,7 +72,7 @@ export async function paintSkin(
     255,
   ]);
   return {
-    texture: await toJpeg(pictureOf(colours, SIZE_PX), 90),
-    normalTexture: await toJpeg(pictureOf(pores, SIZE_PX / 2), 85),
+    texture: await toJpeg(pictureOf(colours, SIZE_PX), 88),
+    normalTexture: await toJpeg(pictureOf(pores, SIZE_PX / 2), 80),
   };
 }

@@ -11,18 +11,19 @@ const BOX_MM = [2, 2, 64, 32];
 export async function brows(face: Face): Promise<Part> {
   const { eye, look } = face;
   const random = seeded(3);
-  const [thicknessMm, archMm, hairCount] = look.sex === 'female' ? [5.6, 3, 620] : [7.6, 1.8, 860];
+  const [thicknessMm, archMm, hairCount] =
+    look.sex === 'female' ? [5.6, 2.6, 680] : [7.6, 1.8, 860];
   const spine = new CatmullRomCurve3([
     vec(eye.x - 19, 16),
     vec(eye.x - 6, 16.6 + archMm * 0.7),
     vec(eye.x + 9, 16.4 + archMm),
-    vec(eye.x + 22, 13.5),
+    vec(eye.x + 20, 14.5),
   ]);
   const hairs = range(hairCount).map(() => {
     const along = random() ** 1.15;
     const across = random() + random() - 1;
     const { x, y: middle } = spine.getPoint(along);
-    const y = middle - 1 + across * 0.62 * thicknessMm * lerp(1, 0.3, ramp(0.45, 1, along));
+    const y = middle - 1 + across * 0.62 * thicknessMm * lerp(1, 0.45, ramp(0.45, 1, along));
     // Hairs stand up by the nose, then lie flatter and lean in towards the spine.
     const angle =
       lerp(1.3, 0.3, ramp(0, 0.28, along)) -
@@ -39,7 +40,7 @@ export async function brows(face: Face): Promise<Part> {
       towards(angle + 0.2, 0.5),
       towards(angle, 1),
       0.2,
-      lerp(0.35, 0.8, ramp(0, 0.2, along)),
+      lerp(0.22, 0.7, ramp(0, 0.25, along) * ramp(1.05, 0.55, along)),
     );
   });
   const texture = await stencil(448, 224, BOX_MM, hairs);

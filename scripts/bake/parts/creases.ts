@@ -22,14 +22,20 @@ const DEEPENS: Record<string, (point: Vector3) => number> = {
 
 function drawLines({ eye, noseWing: wing, mouthCorner: corner }: Face): Promise<Buffer> {
   /** A thin crescent inside a soft one. */
-  const line = (from: number[], bend: number[], to: number[], depth: number): string => {
+  const line = (
+    from: number[],
+    bend: number[],
+    to: number[],
+    depth: number,
+    sharpness = 0.36,
+  ): string => {
     const length = Math.hypot(to[0] - from[0], to[1] - from[1]);
     const bent = (mm: number): number[] => [
       bend[0] + ((from[1] - to[1]) / length) * mm,
       bend[1] + ((to[0] - from[0]) / length) * mm,
     ];
     const crescent = (mm: number): string => `M${from} Q${bent(mm)} ${to} Q${bent(-mm)} ${from}`;
-    return `<path d="${crescent(depth * 0.8)}" opacity="0.42" filter="url(#fine)"/><path d="${crescent(depth * 3)}" opacity="0.3" filter="url(#soft)"/>`;
+    return `<path d="${crescent(depth * 0.8)}" opacity="${sharpness}" filter="url(#fine)"/><path d="${crescent(depth * 3)}" opacity="0.3" filter="url(#soft)"/>`;
   };
   const blur = (id: string, mm: number): string =>
     `<filter id="${id}" filterUnits="userSpaceOnUse" x="-10" y="-95" width="80" height="160"><feGaussianBlur stdDeviation="${mm}"/></filter>`;
@@ -47,9 +53,10 @@ function drawLines({ eye, noseWing: wing, mouthCorner: corner }: Face): Promise<
     ),
     line(
       [wing.x + 1, wing.y + 5],
-      [corner.x + 11, wing.y - 15],
-      [corner.x + 6, corner.y - 13],
-      1.6,
+      [corner.x + 9, wing.y - 13],
+      [corner.x + 6, corner.y - 9],
+      2,
+      0.14,
     ),
   ]);
 }
@@ -71,7 +78,7 @@ export async function creases(face: Face, skinColour: string): Promise<Part> {
         1,
         1,
         1,
-        0.4 * face.look.age + share(point) * (DEEPENS[name]?.(onLeft(point)) ?? 0),
+        0.45 * face.look.age ** 2 + share(point) * (DEEPENS[name]?.(onLeft(point)) ?? 0),
       ]);
     },
   };

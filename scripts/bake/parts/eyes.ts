@@ -55,7 +55,9 @@ export function eyes(face: Face): Part {
     name: 'eyes',
     surface: { roughness: 0.2 },
     ...onEyeballs(face, directions),
-    normals: () => withMirrorImage(directions),
+
+    // Light spreads inside the white of an eye, so it is shaded flatter than it is.
+    normals: () => withMirrorImage(directions.map(way => vec(0, 0, 0.6).add(way).normalize())),
     colours: () => colours,
   };
 }
@@ -64,7 +66,7 @@ function irisGrey(x: number, y: number): number {
   const radius = Math.hypot(x, y);
   const fibres = (count: number): number =>
     noise((x / radius) * count, (y / radius) * count, radius * 2);
-  const body = 0.84 + 0.1 * fibres(14) + 0.07 * fibres(5) + 0.1 * y;
+  const body = 0.84 + 0.11 * fibres(14) + 0.1 * fibres(4) + 0.16 * y;
   return body * lerp(0.03, 1, ramp(0.33, 0.4, radius)) * lerp(0.42, 1, ramp(0.98, 0.78, radius));
 }
 
@@ -78,11 +80,11 @@ export async function irises(face: Face, colour: string): Promise<Part> {
   const uvScale = face.eyeRadius / IRIS_RADIUS_MM / 2;
   return {
     name: 'irises',
-    surface: { roughness: 0.14, colour, texture: await toJpeg(pictureOf(bytes, IRIS_PX), 88) },
+    surface: { roughness: 0.27, colour, texture: await toJpeg(pictureOf(bytes, IRIS_PX), 88) },
     ...onEyeballs(face, directions),
     // Shaded as the steeper dome of a cornea, which is what catches the light.
     normals: () =>
-      withMirrorImage(directions.map(({ x, y, z }) => vec(x * 1.7, y * 1.7, z).normalize())),
+      withMirrorImage(directions.map(({ x, y, z }) => vec(x * 2, y * 2, z).normalize())),
     uvs: twice(directions.map(({ x, y }) => [0.5 + x * uvScale, 0.5 - y * uvScale])),
   };
 }
@@ -125,7 +127,14 @@ export function lidShadows({ eye, eyeRadius }: Face): Part {
         }),
       );
     }),
-    colours: () => colours,
+
+    // It fades as the lid falls, so that the last sliver of an eye that will not shut stays plain.
+    colours: ({ key }) =>
+      colours.map((colour, at) =>
+        key === (at < colours.length / 2 ? 'eyeBlinkLeft' : 'eyeBlinkRight')
+          ? [1, 1, 1, 0]
+          : colour,
+      ),
     follows: 'head',
   };
 }

@@ -29,7 +29,7 @@ function drawLashes(): Promise<Buffer> {
 export async function lashes({ eye, look }: Face): Promise<Part> {
   const lengthMm = look.sex === 'female' ? 7.5 : 5.5;
 
-  /** Lashes leave the lid away from the eyeball's centre, so they swing down as it closes. */
+  /** Lashes leave the lid away from the eyeball's centre, so they swing as it closes, but never hide a gap. */
   const strip = (margin: Vector3[], longestMm: number, curl: number): Vector3[] => {
     const curve = new CatmullRomCurve3(margin);
     return ALONG_LASH.flatMap(out =>
@@ -39,8 +39,8 @@ export async function lashes({ eye, look }: Face): Promise<Part> {
           .clone()
           .sub(eye)
           .normalize()
-          .multiply(vec(0.7, 1, 1))
-          .add(vec(0.12, curl * (out - 0.45), 0));
+          .multiply(vec(0.7, 0.7, 1))
+          .add(vec(0.12, curl * (0.35 + 0.45 * out), 0));
         return root.addScaledVector(way, out * longestMm * lerp(0.5, 1, ramp(0, 0.6, along)));
       }),
     );

@@ -3,9 +3,9 @@ import type { Face } from '../face/face';
 import { gridQuads, lerp, ramp, range, vec, type Quad } from '../maths';
 import { pairedQuads, twice, withMirrorImage, type Part } from './part';
 
-const ENAMEL = new Color('#f1e9dc');
+const ENAMEL = new Color('#f8efe0');
 const GUM = new Color('#c4716f');
-const TONGUE = new Color('#cb7173');
+const TONGUE = new Color('#d9737c');
 
 interface Arch {
   /** 1 where the roots point up, −1 where they point down. */
@@ -20,17 +20,17 @@ interface Arch {
 const ARCHES: Arch[] = [
   {
     up: 1,
-    offset: vec(0, -2.6, -6.5),
+    offset: vec(0, -3.2, -6.5),
     crownMm: 10,
     widthsMm: [8.4, 6.6, 7.4, 6.8, 6.8, 10, 9],
     light: 1,
   },
   {
     up: -1,
-    offset: vec(0, -1.2, -9.5),
+    offset: vec(0, -0.8, -10.5),
     crownMm: 8.5,
     widthsMm: [5.3, 5.8, 6.6, 7, 7, 10.5, 10],
-    light: 0.72,
+    light: 0.5,
   },
 ];
 const ACROSS = [-1, -0.8, -0.35, 0.35, 0.8, 1];
@@ -75,11 +75,13 @@ function tooth(
       const isGum = row >= FIRST_GUM_ROW;
       const shade =
         light *
-        lerp(0.1, 1, ramp(-32, 0, point.z)) *
-        (isGum ? 0.85 : 1 - 0.3 * edge ** 2) *
+        lerp(0.05, 1, ramp(-28, 0, point.z)) *
+        (isGum ? 0.85 : 1 - 0.22 * edge ** 2) *
         (row === 0 ? 0.4 : 1);
-      // The biting edges rise towards the back, along the curve of a smiling lower lip.
-      point.y = up * (height + scallop) * crownMm * lerp(1, 0.75, which / 6) - 0.13 * point.z;
+      // The upper edges rise towards the back, along the curve of a smiling lower lip.
+      point.y =
+        up * (height + scallop) * crownMm * lerp(1, 0.75, which / 6) -
+        (up > 0 ? 0.12 : 0.01) * point.z;
       point
         .addScaledVector(outward, depth * thicknessMm - (isGum ? 0.1 : 0.6) * edge)
         .multiply(vec(0.92, 1, 1))
@@ -109,7 +111,7 @@ export function teeth({ upperLip }: Face): Part {
   const both = twice(left);
   return {
     name: 'teeth',
-    surface: { roughness: 0.3, specular: 0.4 },
+    surface: { roughness: 0.3, specular: 0.15 },
     quads: pairedQuads(quads),
     place: ({ jaw }) =>
       points.map((point, at) => (both[at].isLower ? point.clone().applyMatrix4(jaw) : point)),
@@ -133,7 +135,7 @@ export function tongue({ upperLip }: Face): Part {
   );
   const resting = local.map(point => vec(0, -6, -14).add(point).add(upperLip));
   const out = local.map(point =>
-    vec(0, -4 - 7 * ramp(-24, 8, point.z), lerp(-14, 17, ramp(-70, -25, point.z)))
+    vec(0, -3.5 - 17 * ramp(-26, 8, point.z), lerp(-14, 22, ramp(-70, -25, point.z)))
       .add(point)
       .add(upperLip),
   );
@@ -150,7 +152,7 @@ export function tongue({ upperLip }: Face): Part {
     quads: gridQuads(fromTipMm.length, segments, true).map(quad => quad.reverse()),
     place: ({ key, jaw }) =>
       key === 'tongueOut' ? out : resting.map(point => point.clone().applyMatrix4(jaw)),
-    colours: () => shaded(0.75, 42),
+    colours: () => shaded(0.9, 46),
     follows: 'head',
   };
 }

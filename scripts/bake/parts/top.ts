@@ -12,10 +12,10 @@ const COLLAR = [
   [-0.05, -2, 0.3],
   [-0.14, 2, 0.75],
   [-0.04, 4, 1],
-  [0.3, 4.6, 0.92],
-  [0.62, 4.4, 0.88],
-  [0.7, 3.2, 0.55],
-  [0.8, 4, 0.95],
+  [0.3, 5.4, 0.92],
+  [0.62, 5.6, 0.88],
+  [0.7, 4.4, 0.6],
+  [0.8, 5.2, 0.95],
 ];
 const BODY_ROWS = 13;
 
@@ -41,7 +41,7 @@ export function topRows({ points, look }: Face): Vector3[][] {
     const section = (width: number, depth: number, frontY: number, sideY: number): Vector3 =>
       vec(side * width, lerp(frontY, sideY, side ** 2), neck.z + 4 + front * depth);
     const body = new CatmullRomCurve3([
-      outer[at].clone().addScaledVector(lift, 4.5),
+      outer[at].clone().addScaledVector(lift, 5.8),
       section(halfWidth * 0.82, 88, neck.y - 66, neck.y - 30),
       section(halfWidth, 108, neck.y - 130, neck.y - 92),
       section(halfWidth * 1.05, 114, HEM_Y, HEM_Y),

@@ -5,7 +5,7 @@ import { belowMouth } from '../face/weights';
 import { ramp, vec } from '../maths';
 
 const HINGE = vec(0, -28, -72);
-const OPEN_RADIANS = 0.27;
+const OPEN_RADIANS = 0.24;
 
 function aboutHinge(turn: Matrix4): Matrix4 {
   const back = new Matrix4().makeTranslation(HINGE);
@@ -14,11 +14,12 @@ function aboutHinge(turn: Matrix4): Matrix4 {
 
 /** How the jawbone moves, and with it the lower teeth and the tongue. */
 export const JAW_MOVES = {
-  jawOpen: aboutHinge(new Matrix4().makeRotationX(OPEN_RADIANS).setPosition(0, -1, 5)),
+  jawOpen: aboutHinge(new Matrix4().makeRotationX(OPEN_RADIANS).setPosition(0, -3, 5)),
   jawLeft: aboutHinge(new Matrix4().makeRotationY(0.06).setPosition(3, 0, 0)),
   jawRight: aboutHinge(new Matrix4().makeRotationY(-0.06).setPosition(-3, 0, 0)),
   jawForward: new Matrix4().makeTranslation(0, 0, 6),
-  // The teeth part to let the tongue through.
+  // The teeth part behind funnelled lips, and to let the tongue through.
+  mouthFunnel: aboutHinge(new Matrix4().makeRotationX(0.05).setPosition(0, 0, 2)),
   tongueOut: aboutHinge(new Matrix4().makeRotationX(0.085).setPosition(0, 0, 2)),
 };
 
@@ -28,7 +29,7 @@ export function skinOnJaw(face: Face, move: Matrix4): Field {
   return vertex => {
     const point = points[vertex];
     const share =
-      below(vertex) * ramp(-95, -25, point.z) * ramp(throat.y - 50, chin.y - 10, point.y);
+      below(vertex) * ramp(-100, -40, point.z) * ramp(throat.y - 50, chin.y - 10, point.y);
     return point.clone().applyMatrix4(move).sub(point).multiplyScalar(share);
   };
 }

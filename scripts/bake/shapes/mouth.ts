@@ -2,6 +2,7 @@ import type { Face } from '../face/face';
 import { bothSides, by, mirrored, mix, type Field, type Weight } from '../face/field';
 import { belowMouth, clearOfLids, leftHalf, near, times } from '../face/weights';
 import { blob, ramp, vec } from '../maths';
+import { JAW_MOVES, skinOnJaw } from './jaw';
 
 type Sided = 'Smile' | 'Frown' | 'Dimple' | 'Stretch' | 'Press' | 'UpperUp' | 'LowerDown';
 type Whole = 'Pucker' | 'Funnel' | 'Left' | 'Right' | `${'Roll' | 'Shrug'}${'Lower' | 'Upper'}`;
@@ -17,10 +18,10 @@ export function mouthShapes(face: Face): Record<`mouth${Sided | Whole}` | 'cheek
   );
   const around = (...radiiMm: number[]): Weight =>
     times(soft, near(face, vec(0, middle.y, middle.z - 4), radiiMm));
-  const upperLip = times(around(64, 2.1 * (noseBase.y - middle.y), 60), at =>
-    ramp(0.55, -0.1, below(at)),
+  const upperLip = times(around(76, 2.1 * (noseBase.y - middle.y), 60), at =>
+    ramp(0.56, 0.02, below(at)),
   );
-  const lowerLip = times(around(64, 46, 60), at => ramp(0.45, 1.1, below(at)));
+  const lowerLip = times(around(72, 46, 60), at => ramp(0.44, 0.98, below(at)));
   const lips = around(60, 20, 50);
   const cheek = times(
     soft,
@@ -39,7 +40,7 @@ export function mouthShapes(face: Face): Record<`mouth${Sided | Whole}` | 'cheek
         [56, 52, 70],
       );
       const slide = 1.1 * ramp(-0.25, 1.3, point.x / corner.x);
-      const lift = 1.2 * ramp(0.05, 1.35, along);
+      const lift = 1.25 * ramp(0.15, 1.35, along);
       return vec(x * slide, y * lift, z * slide).multiplyScalar(reach * soft(vertex));
     };
   /** Squeezes the lips towards the line where they meet. */
@@ -48,8 +49,8 @@ export function mouthShapes(face: Face): Record<`mouth${Sided | Whole}` | 'cheek
   const roll: Field = at =>
     vec(
       0,
-      0.55 * (middle.y - points[at].y),
-      -1 - 4 * ramp(-9, 3, points[at].z - middle.z + 0.022 * points[at].x ** 2),
+      0.8 * (middle.y - points[at].y),
+      -0.5 - 4.5 * ramp(-9, 3, points[at].z - middle.z + 0.022 * points[at].x ** 2),
     );
   const mouthLeft = mix([
     around(84, 48, 80),
@@ -58,11 +59,11 @@ export function mouthShapes(face: Face): Record<`mouth${Sided | Whole}` | 'cheek
 
   return {
     mouthSmile: mix(
-      [1, pullCorner(7.5, 7.5, -7)],
-      [times(left, upperLip), by(0, 4.2, -0.8)],
-      [times(left, lowerLip), by(0, -1, -0.8)],
-      [times(left, lips, () => 0.16), thin],
-      [cheek, by(1.6, 3, 4.2)],
+      [1, pullCorner(8, 8.5, -7)],
+      [times(left, upperLip), by(0, 4.4, -0.6)],
+      [times(left, lowerLip), by(0, -0.6, -0.8)],
+      [times(left, lips, () => 0.26), thin],
+      [cheek, by(2, 3.4, 5)],
     ),
     mouthFrown: pullCorner(1, -6.5, -0.5),
     mouthDimple: pullCorner(4, 0.8, -4.5),
@@ -82,11 +83,12 @@ export function mouthShapes(face: Face): Record<`mouth${Sided | Whole}` | 'cheek
     mouthFunnel: mix(
       [times(around(84, 46, 80), () => 0.18), gather],
       [around(70, 34, 70), by(0, 0, 5)],
-      [times(upperLip, around(40, 34, 60)), by(0, 3, 1)],
-      [times(lowerLip, around(40, 40, 60)), by(0, -4.5, 1.5)],
+      [times(upperLip, around(40, 34, 60)), by(0, 2, 1.5)],
+      [times(lowerLip, around(40, 40, 60)), by(0, -1.5, 2)],
+      [1, skinOnJaw(face, JAW_MOVES.mouthFunnel)],
     ),
-    mouthRollUpper: mix([times(upperLip, lips), roll]),
-    mouthRollLower: mix([times(lowerLip, around(60, 26, 50)), roll]),
+    mouthRollUpper: mix([times(upperLip, around(90, 30, 70)), roll], [upperLip, by(0, -0.8, 0)]),
+    mouthRollLower: mix([times(lowerLip, around(90, 34, 70)), roll], [lowerLip, by(0, 1.2, 0)]),
     mouthShrugUpper: mix([upperLip, by(0, 2, 1.6)]),
     mouthShrugLower: mix(
       [around(50, 50, 60), by(0, 2.2, 0.6)],
@@ -101,7 +103,7 @@ export function mouthShapes(face: Face): Record<`mouth${Sided | Whole}` | 'cheek
         bothSides(
           mix([
             times(soft, near(face, vec(corner.x + 22, corner.y + 3, corner.z - 14), [36, 42, 52])),
-            by(8, 0, 6),
+            by(10, 0, 7.5),
           ]),
         ),
       ],

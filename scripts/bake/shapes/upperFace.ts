@@ -1,9 +1,10 @@
 import { unit, type Face } from '../face/face';
-import { bothSides, by, mix, moved, relaxed, type Field } from '../face/field';
-import { closeGap, linesOf } from '../face/openings';
+import { bothSides, by, mix, relaxed, type Field } from '../face/field';
+import { closeGap } from '../face/openings';
 import { clearOfLids, leftHalf, near, times, belowMouth } from '../face/weights';
-import { pointAtX, vec } from '../maths';
-import { LASH_LINE, WATERLINE } from '../source/topology';
+import { vec } from '../maths';
+import { LASH_LINE } from '../source/topology';
+import { blink } from './blink';
 
 type Name =
   | 'eyeBlink'
@@ -14,22 +15,6 @@ type Name =
   | 'cheekSquint'
   | 'noseSneer';
 
-/** MakeHuman's closure, scaled to this eye and then corrected until the margins just meet. */
-function blink(face: Face): Field {
-  const { points, eye, look } = face;
-  const closure = unit(look, 'eye-left-closure');
-  const [open, closed] = [points, moved(points, closure)].map(pose => {
-    const [upper, lower] = linesOf(pose, LASH_LINE);
-    return pointAtX(upper, eye.x).y - pointAtX(lower, eye.x).y;
-  });
-  const closing = { upperShare: 0.8, reachMm: 10, overlapMm: 0.2 };
-  return [WATERLINE, LASH_LINE].reduce(
-    (field, margins) =>
-      mix([1, field], [leftHalf(face, 1), closeGap(moved(points, field), margins, closing)]),
-    mix([open / (open - closed), closure]),
-  );
-}
-
 /** The shapes of the eyes, brows, cheeks and nose. Sided ones are the left. */
 export function upperFaceShapes(face: Face): Record<Name, Field> {
   const { points, eye, look, noseWing } = face;
@@ -38,19 +23,19 @@ export function upperFaceShapes(face: Face): Record<Name, Field> {
   const cheekSkin = times(left, clearOfLids(face, 14));
   const below = belowMouth(face);
   const noseSkin = times(leftHalf(face, 9), clearOfLids(face, 14), at => 1 - below(at));
-  const lids = near(face, vec(eye.x, 0, 14), [22, 16, 24]);
+  const lids = near(face, vec(eye.x, 0, 14), [24, 19, 24]);
   const eyeBlink = blink(face);
   const widen = unit(look, 'eye-left-opened-up');
   const narrow = closeGap(points, LASH_LINE, { upperShare: 0.25, reachMm: 15, overlapMm: 0 });
 
   return {
     eyeBlink,
-    eyeSquint: mix([times(left, () => 0.32), narrow]),
+    eyeSquint: mix([times(left, () => 0.42), narrow]),
     eyeWide: mix([0.9, widen]),
     eyeLookDown: mix([0.3, eyeBlink], [lids, by(0, -1, 0)]),
     eyeLookUp: mix([0.5, widen], [lids, by(0, 0.7, 0)]),
-    eyeLookIn: mix([lids, by(-0.9, 0, 0)]),
-    eyeLookOut: mix([lids, by(0.9, 0, 0)]),
+    eyeLookIn: mix([lids, by(-1.1, 0, 0)]),
+    eyeLookOut: mix([lids, by(1.1, 0, 0)]),
     browDown: relaxed(
       mix([times(browSkin, near(face, vec(20, 22, 22), [54, 50, 60])), by(-3.5, -6.5, 1.6)]),
       1,
@@ -67,7 +52,7 @@ export function upperFaceShapes(face: Face): Record<Name, Field> {
     ),
     cheekSquint: mix([
       times(cheekSkin, near(face, vec(40, -24, 12), [36, 38, 44])),
-      by(0.6, 4, 2.2),
+      by(0.6, 4.6, 2.8),
     ]),
     noseSneer: mix(
       [times(noseSkin, near(face, noseWing, [24, 34, 30])), by(1.2, 5, 0)],

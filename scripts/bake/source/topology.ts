@@ -74,6 +74,13 @@ function lipMargins(upperMiddle: number): Margins {
 /** Where the lids touch the eyeball, and where the lashes grow. */
 export const WATERLINE = lidMargins(7769, 7768, 7754);
 export const LASH_LINE = lidMargins(6850, 6847, 6802);
+/** Every loop across the lids' margins, from inside the socket out to the lashes. */
+export const LID_MARGINS = [
+  lidMargins(7796, 7795, 7780),
+  WATERLINE,
+  lidMargins(13365, 13363, 13354),
+  LASH_LINE,
+];
 /** Where the lips meet, and where their colour ends. */
 export const LIP_LINE = lipMargins(VERTEX.upperLip);
 export const LIP_BORDER = lipMargins(455);
