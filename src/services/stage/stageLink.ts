@@ -11,7 +11,7 @@ const MAX_UNDRAWN = 2;
 const MAX_LOSSES = 3;
 const LOSS_MEMORY_MS = 30_000;
 
-export type StageStatus = 'loading' | 'drawing' | 'failed';
+type StageStatus = 'loading' | 'drawing' | 'failed';
 
 /** The app's end of one stage page. It holds the latest of everything, so a new page can catch up. */
 export interface StageLink {
