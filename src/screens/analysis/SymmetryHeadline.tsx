@@ -13,7 +13,7 @@ function remarkOn({ site, balance, weakerSide }: SiteSummary): string {
   }
   if (site.pair?.kind !== 'expression') {
     return site.pair
-      ? 'A sideways glance is “inward” for one eye only'
+      ? 'Its range in degrees is under Neurology'
       : 'This location has no left and right';
   }
   if (balance === 'coupled') {
