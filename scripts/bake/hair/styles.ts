@@ -141,7 +141,7 @@ const bob: Style = (scalp, random) => {
   const underneath = range(48).map(at =>
     lifted(
       vec()
-        .setFromCylindricalCoords(80, lerp(1.9, 4.4, at / 47), 14)
+        .setFromCylindricalCoords(80, lerp(1.45, 4.83, at / 47), 14)
         .add(centre),
       0,
     ),
@@ -162,7 +162,7 @@ const bob: Style = (scalp, random) => {
       );
     const fall = combed(scalp, root, 40, 200, comb).filter(({ y }) => y > centre.y);
     const heightMm = underneath.includes(root)
-      ? 8 * random()
+      ? lerp(9 * ramp(-30, -10, root.z - centre.z), 11, random())
       : lerp(7, 15, layer) + 2 * grain(root, 25);
     const over = [0, 0.08, 0.2, 0.35, 0.5, 0.66, 0.83, 1].map(share =>
       lifted(

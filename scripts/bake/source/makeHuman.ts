@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import type { Vector3 } from 'three';
 import { range, vec, type Quad } from '../maths';
 
@@ -14,12 +14,6 @@ interface ModelFile {
   vertices: number[];
   faces: number[];
   uvs: number[][];
-}
-
-interface ProxyFile extends ModelFile {
-  ref_vIdxs: number[][];
-  weights: number[][];
-  offsets: number[][];
 }
 
 export interface SourceFace {
@@ -70,21 +64,6 @@ export function readTarget(name: string): (vertex: number) => Vector3 {
     vec()
       .fromArray(targetSteps, start + vertex * 3)
       .multiplyScalar(MM_PER_TARGET_STEP);
-}
-
-/** Fits an accessory, such as the teeth, to a shaped body. */
-export function fitProxy(
-  path: string,
-  shaped: Vector3[],
-): { points: Vector3[]; faces: SourceFace[] } {
-  const proxy = readJson<ProxyFile>(DATA, 'proxies', path, `${basename(path)}.json`);
-  const points = proxy.ref_vIdxs.map((anchors, at) =>
-    anchors.reduce(
-      (point, anchor, which) => point.addScaledVector(shaped[anchor], proxy.weights[at][which]),
-      vec(...proxy.offsets[at]).multiplyScalar(MM_PER_UNIT),
-    ),
-  );
-  return { points, faces: facesOf(proxy) };
 }
 
 export function skinTexturePath(skin: string): string {
