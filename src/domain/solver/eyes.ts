@@ -13,6 +13,8 @@ const IRIS_RADIUS_MM = { across: 10.5, up: 6 };
 /** Between these closures the iris goes out of sight, and the gaze fades to straight ahead. */
 const IRIS_SEEN = 0.55;
 const IRIS_HIDDEN = 0.8;
+/** The gap that both models may still report between shut lids. */
+const SHUT_GAP_MM = 1.2;
 /** From this closure on, the models report the lids where they are. */
 const NEARLY_SHUT = 0.85;
 /** An eye that rests narrower than this is already partly closed. */
@@ -35,9 +37,9 @@ function narrowing(face: Movement, side: Side): number {
 }
 
 function closureOf(face: Movement, side: Side, faults: ModelFaults): number {
-  const { shutGapMm, halfClosure, lidLeak } = faults;
+  const { halfClosure, lidLeak } = faults;
   const own = unmix(narrowing(face, side), narrowing(face, otherSide(side)), lidLeak);
-  const seen = withinOne(own / (1 - shutGapMm[side] / openGapMm(face, side)));
+  const seen = withinOne(own / (1 - SHUT_GAP_MM / openGapMm(face, side)));
   const nearHalf = Math.min(seen / halfClosure, (NEARLY_SHUT - seen) / (NEARLY_SHUT - halfClosure));
   return seen + (0.5 - halfClosure) * positive(nearHalf);
 }

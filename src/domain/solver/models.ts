@@ -4,8 +4,6 @@ import type { LandmarkModel } from './sighting';
 
 /** The measured faults of a landmark model, which the solver undoes. */
 export interface ModelFaults {
-  /** The gap that it still reports between shut lids. */
-  shutGapMm: BySide<number>;
   /** How closed it reports an eye that is half closed. */
   halfClosure: number;
   /** What a still lid, brow or mouth corner seems to do, as a share of what the other one does. */
@@ -14,20 +12,18 @@ export interface ModelFaults {
   smileLeak: number;
 }
 
-/** Each leak is about the least that was measured: undoing more would eat a weak side's movement. */
+/** Each leak is less than photographs show: undoing more would eat a weak side's movement. */
 export const MODEL_FAULTS: Record<LandmarkModel, ModelFaults> = {
   faceMesh: {
-    shutGapMm: { left: 1.1, right: 0.5 },
     halfClosure: 0.36,
     lidLeak: 0,
     browLeak: 0,
-    smileLeak: 0.06,
+    smileLeak: 0.025,
   },
   landmarker: {
-    shutGapMm: { left: 1.1, right: 1.1 },
     halfClosure: 0.5,
     lidLeak: 0.3,
-    browLeak: 0.1,
+    browLeak: 0.08,
     smileLeak: 0,
   },
 };

@@ -19,10 +19,10 @@ const FULL_MM = {
   jawOpen: 25,
   jawSideways: 5,
 };
-/** The line that zygomaticus major pulls the corner along, as a unit vector. */
-const SMILE = { out: 0.77, up: 0.64 };
+/** The line that a smile is measured along, 30° above level. */
+const SMILE = { out: 0.87, up: 0.5 };
 /** How much of the jaw's drop the mouth's corners and the upper lip follow. */
-const WITH_JAW = { corner: 0.55, upperLip: 0.1 };
+const WITH_JAW = { corner: 0.55, inward: 0.05, upperLip: 0.1 };
 /** The lips alone can seem to lower the jaw this far. */
 const JAW_SLACK_MM = 4;
 /** How much a lip thins for each millimetre that the mouth widens or opens. */
@@ -95,7 +95,7 @@ export function solveMouth(face: Movement, { smileLeak }: ModelFaults, frame: Fr
   frame[CHANNEL.mouthLeft] = lipsLeft / FULL_MM.sideways;
   frame[CHANNEL.mouthRight] = -lipsLeft / FULL_MM.sideways;
   frame[CHANNEL.mouthPucker] = -widened / FULL_MM.pucker;
-  frame[CHANNEL.mouthFunnel] = Math.min(-widened, parted - jaw) / FULL_MM.funnel;
+  frame[CHANNEL.mouthFunnel] = Math.min(-widened - WITH_JAW.inward * jaw, parted) / FULL_MM.funnel;
   frame[CHANNEL.mouthRollUpper] = (upperEdge - top - thinned) / FULL_MM.roll;
   frame[CHANNEL.mouthRollLower] = (bottom - lowerEdge - thinned) / FULL_MM.roll;
   frame[CHANNEL.mouthShrugLower] = Math.min(bottom, lowerEdge) / FULL_MM.shrug;

@@ -41,7 +41,7 @@ export const MIDLINE = {
   chin: [199],
 };
 
-const NOSE_BRIDGE = [168, 6, 197, 195, 5, 4, 193, 417, 122, 351, 245, 465];
+const NOSE_BRIDGE = [168, 6, 197, 195, 193, 417, 122, 351, 245, 465];
 
 /** Over bone, where expressions move the skin least. The set is the same on both sides. */
 export const ANCHORS: Place = [
