@@ -23,7 +23,7 @@ export interface RestState extends RestProgress {
 }
 
 /** Offered by trackers that measure movement from the person's own resting face. */
-export interface RestingFace {
+interface RestingFace {
   state: Cell<RestState>;
   /** Forgets the last resting face and takes a new one. Frames are untracked until it is done. */
   take(subjectId: string | null): void;

@@ -7,7 +7,7 @@ export const sided = (pair: PairKey, left: number, right: number): Pose => ({
 });
 
 /** Both eyes turned, with the lids following. A gaze location is 1 at 30°. */
-export function gaze(pitch: number, yaw: number): Pose {
+function gaze(pitch: number, yaw: number): Pose {
   const part = (degrees: number) => Math.max(0, degrees / 30);
   return {
     ...{ eyeLeftPitch: pitch, eyeRightPitch: pitch, eyeLeftYaw: yaw, eyeRightYaw: yaw },
