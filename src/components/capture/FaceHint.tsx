@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { CHANNEL, TRACKED, type Frame } from '../../domain/frame';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFeedValue } from '../../hooks/useFeedValue';
 import { useLiveFace } from '../../hooks/useLiveFace';
 import { useRestState } from '../../hooks/useRestState';
@@ -17,21 +18,12 @@ function hintFor(frame: Frame): string | null {
 
 export function FaceHint(): ReactNode {
   const { feed, status } = useLiveFace();
-  const hint = useFeedValue(feed, hintFor);
+  const seen = useFeedValue(feed, hintFor);
   // While the resting face is taken, its guide does the advising.
   const rested = (useRestState()?.share ?? 1) === 1;
+  const hint = rested && status === 'running' ? seen : null;
+  useAnnouncement(hint);
   return (
-    hint &&
-    rested &&
-    status === 'running' && (
-      <Badge
-        glass
-        role="status"
-        aria-live="polite"
-        icon="face-recognition"
-        colour="warning"
-        label={hint}
-      />
-    )
+    hint && <Badge glass role="status" icon="face-recognition" colour="warning" label={hint} />
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { palette, space } from '../../config/theme';
 import type { RestAdvice, RestProgress } from '../../domain/solver/restTaker';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layout } from '../ui/layout';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
@@ -52,11 +53,12 @@ function FaceSketch({ advice }: { advice: RestAdvice }): ReactNode {
 
 /** Leads someone to a well-placed resting face, without needing the camera's picture. */
 export function RestGuide({ advice, share }: RestProgress): ReactNode {
+  useAnnouncement(ADVICE[advice].call);
   return (
     <View style={[layout.card, styles.card]}>
       <View style={styles.row}>
         <FaceSketch advice={advice} />
-        <View accessible role="status" aria-live="polite" style={layout.fill}>
+        <View accessible role="status" style={layout.fill}>
           <Text variant="strong">{ADVICE[advice].call}</Text>
           <Text variant="small" colour="secondary">
             {ADVICE[advice].detail}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Tone } from '../../utils/toast';
 import { Icon } from './Icon';
 import { layout } from './layout';
@@ -26,6 +27,7 @@ interface Props {
 }
 
 export function Notice({ tone = 'info', title, message, children }: Props): ReactNode {
+  useAnnouncement(tone === 'error' ? (title ?? message) : null);
   return (
     <View role={tone === 'error' ? 'alert' : undefined} style={[layout.card, styles.notice]}>
       <View style={styles.words}>

@@ -1,5 +1,12 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  View,
+  type HostInstance,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DRIVER } from '../../config/motion';
@@ -25,6 +32,16 @@ function Layer({
     () => Animated.timing(translateY, { toValue: 0, duration, ...DRIVER }).start(),
     [translateY, duration],
   );
+
+  // The modal only knows of its first layer: later ones take the focus, and hand it back, here.
+  const panel = useRef<View>(null);
+  const lastFocused = useRef<HostInstance>(null);
+  useEffect(() => {
+    if (!covered) {
+      (lastFocused.current ?? panel.current)?.focus();
+    }
+  }, [covered]);
+
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.scrim, covered && styles.covered]}>
       <View
@@ -33,7 +50,12 @@ function Layer({
         onResponderRelease={() => onClose()}
       />
       <Animated.View
-        style={[styles[place], { paddingTop, transform: [{ translateY }] }]}
+        ref={panel}
+        tabIndex={-1}
+        onFocus={({ target }) => {
+          lastFocused.current = target;
+        }}
+        style={[styles.panel, styles[place], { paddingTop, transform: [{ translateY }] }]}
         pointerEvents="box-none"
       >
         {children}
@@ -84,6 +106,7 @@ export function OverlayHost(): ReactNode {
 const styles = StyleSheet.create({
   scrim: { flex: 1, overflow: 'hidden', backgroundColor: palette.scrim },
   covered: { display: 'none' },
-  bottom: { flex: 1, justifyContent: 'flex-end' },
-  centre: { flex: 1, justifyContent: 'center', padding: space.gutter },
+  panel: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  bottom: { justifyContent: 'flex-end' },
+  centre: { justifyContent: 'center', padding: space.gutter },
 });

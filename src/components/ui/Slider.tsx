@@ -59,6 +59,7 @@ export function Slider(props: Props): ReactNode {
         aria-valuemax={max}
         aria-valuenow={value}
         aria-valuetext={props.valueText}
+        accessibilityValue={{ text: props.valueText }}
         value={value}
         minimumValue={min}
         maximumValue={max}
@@ -74,4 +75,7 @@ export function Slider(props: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ slider: { height: size.touch }, bare: { height: '100%' } });
+const styles = StyleSheet.create({
+  slider: { flexDirection: 'row', height: size.touch },
+  bare: { flexDirection: 'row', height: '100%' },
+});

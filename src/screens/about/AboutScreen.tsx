@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { Card } from '../../components/ui/Card';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
@@ -10,7 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../store/hooks';
 import { checkedSides } from '../../store/slices/preferences';
 import type { ScreenProps } from '../../types/navigation';
-import { CREDITS } from './credits';
+import { CreditsCard } from './CreditsCard';
 
 const PRIVACY = [
   'The camera’s pictures are measured on this device and never stored. Only numbers are kept, with the codes and notes that you type, until you delete them.',
@@ -59,16 +59,7 @@ export function AboutScreen({ navigation: { navigate } }: ScreenProps<'About'>):
       />
       <Statement title="Disclaimer" paragraphs={[DISCLAIMER]} />
       <Statement title="Sunnybrook" paragraphs={[NON_AFFILIATION]} />
-      <Card title="Credits and licences">
-        {CREDITS.map(({ what, who, licence }) => (
-          <View key={what}>
-            <Text variant="label">{what}</Text>
-            <Text variant="small" colour="secondary">
-              {who} · {licence}
-            </Text>
-          </View>
-        ))}
-      </Card>
+      <CreditsCard />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/ui/Text';
 import { palette, radius } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 
 const SECONDS = 3;
@@ -9,6 +10,7 @@ const SECONDS = 3;
 export function Countdown({ onDone }: { onDone(): void }): ReactNode {
   const { haptic } = useServices();
   const [left, setLeft] = useState(SECONDS);
+  useAnnouncement(String(left));
   const tick = useEffectEvent((remaining: number) => {
     haptic(remaining > 0 ? 'light' : 'firm');
     return remaining > 0 ? setLeft(remaining) : onDone();
@@ -20,7 +22,7 @@ export function Countdown({ onDone }: { onDone(): void }): ReactNode {
     return () => timers.forEach(clearTimeout);
   }, []);
   return (
-    <View role="alert" aria-live="assertive" style={styles.disc}>
+    <View role="alert" style={styles.disc}>
       <Text variant="figure" tabular maxFontSizeMultiplier={1.5}>
         {left}
       </Text>

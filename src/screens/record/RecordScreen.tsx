@@ -10,6 +10,7 @@ import { Button, ButtonRow } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
 import { PictureScreen } from '../../components/ui/PictureScreen';
 import { useActiveSubject } from '../../hooks/useActiveSubject';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLiveFace } from '../../hooks/useLiveFace';
@@ -36,6 +37,7 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
   const recorder = useRecorder(finish);
   const allowLeaving = useLeaveGuard(phase === 'capture', DISCARD, recorder.discard);
   const taskLabel = task.trim() || null;
+  useAnnouncement(phase === 'capture' ? 'Recording' : null);
   useKeepAwake(phase !== 'setup');
   useEffect(
     () => onInterruption(() => setPhase(now => (now === 'countdown' ? 'setup' : now))),

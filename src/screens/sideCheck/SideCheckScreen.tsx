@@ -58,7 +58,7 @@ export function SideCheckScreen(): ReactNode {
           />
         </>
       ) : (
-        <CaptureGate subjectId={null}>
+        <CaptureGate canRetake subjectId={null}>
           <Text variant="heading" level={2} centred>
             Check left and right
           </Text>
