@@ -1,7 +1,7 @@
 import { CHANNEL, TRACKED, markUntracked, type Frame } from './frame';
 import { LOCATION_COUNT } from './locations';
 import { pitchOf, rollOf, yawOf } from './rotation';
-import { swapSides, type SideMapping } from './sides';
+import { MIRRORED, swapSides } from './sides';
 import type { TrackerProfile } from './take';
 
 export const ARKIT: TrackerProfile = {
@@ -10,9 +10,6 @@ export const ARKIT: TrackerProfile = {
   unmeasured: [],
   coupled: ['browOuterUp', 'eyeWide'],
 };
-
-/** ARKit describes the face in the mirror, so what it calls left is the subject's right. */
-const OUT_OF_THE_MIRROR: SideMapping = { pairs: true, directions: true, angles: true };
 
 /** Values in the order of the locations, under ARKit's own names, and 4 × 4 matrices by columns. */
 type ArkitFace = Record<'blendShapes' | 'head' | 'leftEye' | 'rightEye', readonly number[]>;
@@ -32,5 +29,6 @@ export function writeArkitFrame(face: ArkitFace, frame: Frame): void {
   frame[CHANNEL.headYaw] = yawOf(face.head);
   frame[CHANNEL.headRoll] = rollOf(face.head);
   frame[TRACKED] = 1;
-  swapSides(frame, OUT_OF_THE_MIRROR);
+  // ARKit describes the face in the mirror, so what it calls left is the subject's right.
+  swapSides(frame, MIRRORED);
 }

@@ -13,6 +13,7 @@ export interface SideMapping {
 }
 
 export const UNSWAPPED: SideMapping = { pairs: false, directions: false, angles: false };
+export const MIRRORED: SideMapping = { pairs: true, directions: true, angles: true };
 
 /** The swap that turns frames made with one mapping into frames made with the other. */
 export function mappingBetween(from: SideMapping, to: SideMapping): SideMapping {

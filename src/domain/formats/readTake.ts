@@ -1,8 +1,7 @@
 import { strFromU8, strToU8 } from 'fflate';
 import { CHANNEL, CHANNEL_KEYS, newFrame } from '../frame';
-import { mappingBetween, swapSides, type SideMapping } from '../sides';
+import { MIRRORED, mappingBetween, swapSides, type SideMapping } from '../sides';
 import { takeOf, type Take } from '../take';
-import { MIRRORED } from './read/csvSource';
 import { readCsv } from './read/readCsv';
 import type { ReadOptions } from './read/options';
 import { ReadError, type Reading, type Steps } from './read/reading';

@@ -27,13 +27,13 @@ export async function beginAssessment(
   const finished = await finishedSteps(db, assessment.id);
   const missing = STEPS.filter(step => !finished[step]);
   const unskipped = missing.filter(step => !assessment.skipped.includes(step));
-  const toDo = assessment.finishedAt === null && unskipped.length > 0 ? unskipped : missing;
+  const remaining = assessment.finishedAt === null && unskipped.length > 0 ? unskipped : missing;
   return {
     id: assessment.id,
     subjectId: assessment.subjectId,
-    step: toDo[0] ?? STEPS[0],
+    step: remaining[0] ?? STEPS[0],
     recorded: STEPS.filter(step => finished[step]),
-    skipped: missing.filter(step => !toDo.includes(step)),
+    skipped: missing.filter(step => !remaining.includes(step)),
   };
 }
 

@@ -25,9 +25,13 @@ async function measured<Measures>(
 ): Promise<Measures> {
   const memory = memories.get(db) ?? new Map<string, unknown>();
   memories.set(db, memory);
-  const key = takeKey(recording);
-  const measures =
-    (memory.get(key) as Measures | undefined) ?? measure(await loadTake(db, recording));
+  let key = takeKey(recording);
+  let measures = memory.get(key) as Measures | undefined;
+  if (!measures) {
+    const take = await loadTake(db, recording);
+    key = takeKey(recording, take);
+    measures = measure(take);
+  }
   // Put last, so that the first is always the longest unused.
   memory.delete(key);
   memory.set(key, measures);
@@ -88,14 +92,23 @@ export async function loadAssessmentResults(
   };
 }
 
+/** One at a time, so that the screen answers touches in between. Any that are gone are left out. */
+export async function loadEachAssessment(
+  db: Database,
+  ids: string[],
+): Promise<AssessmentResults[]> {
+  const all: (AssessmentResults | null)[] = [];
+  for (const id of ids) {
+    all.push(await loadAssessmentResults(db, id));
+  }
+  return all.filter(results => results !== null);
+}
+
 /** All of a subject's assessments, oldest first. */
 export async function listAssessmentResults(
   db: Database,
   subjectId: string,
 ): Promise<AssessmentResults[]> {
-  const all: (AssessmentResults | null)[] = [];
-  for (const { id } of await listAssessments(db, subjectId)) {
-    all.push(await loadAssessmentResults(db, id));
-  }
-  return all.filter(results => results !== null);
+  const ids = (await listAssessments(db, subjectId)).map(({ id }) => id);
+  return loadEachAssessment(db, ids);
 }

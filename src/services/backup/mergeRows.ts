@@ -1,23 +1,48 @@
 import type { Database } from '../database/database';
 import { unlinkAcrossSubjects } from '../database/recordingEdits';
+import { readSettings } from '../database/settings';
 import type { SqlRow, Statement } from '../database/sqlDriver';
 import type { SubjectMatch } from './matchSubjects';
 import { SUBJECT_COLUMNS, SUBJECT_TABLES, type BackupRows } from './tables';
 
+interface OwnCheck {
+  installId?: string;
+  sidesChecked?: object | null;
+}
+
+/** A row made on this device takes the side check that the device has had since. */
+function withOwnCheck(row: SqlRow, { installId, sidesChecked }: OwnCheck): SqlRow {
+  return sidesChecked && row.installId === installId && row.sidesChecked === null
+    ? { ...row, sidesChecked: JSON.stringify(sidesChecked) }
+    : row;
+}
+
 /** Column names come from the database, never from the file. */
-async function addOrUpdate(db: Database, table: string, rows: SqlRow[]): Promise<Statement[]> {
+async function addOrUpdate(
+  db: Database,
+  table: string,
+  rows: SqlRow[],
+  own: OwnCheck,
+): Promise<Statement[]> {
   const described = await db.select<{ name: string }>('SELECT name FROM pragma_table_info(?)', [
     table,
   ]);
   const columns = described.map(({ name }) => name);
-  const merged = columns.map(column => {
-    const newer = `iif(excluded.updatedAt > updatedAt, excluded.${column}, ${column})`;
-    // A side check made on either device holds, whichever of them relabelled the recording last.
-    return `${column} = ${column === 'sidesChecked' ? `coalesce(${newer}, ${column}, excluded.${column})` : newer}`;
-  });
+  const newer = (column: string): string =>
+    `iif(excluded.updatedAt > updatedAt, excluded.${column}, ${column})`;
+  // A check made on either device holds, and the device that recorded has the last word.
+  const checked = `coalesce(iif(installId = ?, sidesChecked, NULL), ${newer('sidesChecked')},
+    sidesChecked, excluded.sidesChecked)`;
+  const checkedBy = columns.includes('sidesChecked') ? [own.installId ?? null] : [];
+  const merged = columns.map(
+    column => `${column} = ${column === 'sidesChecked' ? checked : newer(column)}`,
+  );
   const sql = `INSERT INTO ${table} (${columns}) VALUES (${columns.map(() => '?')})
     ON CONFLICT (id) DO UPDATE SET ${merged} WHERE excluded.updatedAt != updatedAt`;
-  return rows.map(row => ({ sql, params: columns.map(column => row[column] ?? null) }));
+  return rows.map(row => ({
+    sql,
+    params: [...columns.map(column => row[column] ?? null), ...checkedBy],
+  }));
 }
 
 /** Adds the rows that are missing, and updates those of which the backup has a newer version. */
@@ -26,14 +51,15 @@ export async function mergeRows(
   backup: BackupRows,
   { changed, mergedIds }: SubjectMatch,
 ): Promise<Statement[]> {
+  const own: OwnCheck = (await readSettings(db)).preferences ?? {};
   const incoming: BackupRows = { ...backup, subjects: changed.map(subject => ({ ...subject })) };
   const tables = SUBJECT_TABLES.map(table => {
     const owner = SUBJECT_COLUMNS[table];
     const rows = (incoming[table] ?? []).map(row => ({
-      ...row,
+      ...withOwnCheck(row, own),
       [owner]: mergedIds.get(String(row[owner])) ?? row[owner],
     }));
-    return addOrUpdate(db, table, rows);
+    return addOrUpdate(db, table, rows, own);
   });
   return [...(await Promise.all(tables)).flat(), ...unlinkAcrossSubjects()];
 }

@@ -65,15 +65,19 @@ export async function recoverRecordings(db: Database): Promise<number> {
   return cutShort.length;
 }
 
-/** Applies a side check to all that this installation recorded with the tracker that was checked. */
+/**
+ * Applies a side check to all that this installation recorded with the tracker that was checked.
+ * A first check barely moves `updatedAt`, or a restore would let it wipe notes made elsewhere.
+ */
 export function sideCheckStatements(
   installId: string,
   trackerId: string,
   mapping: SideMapping,
 ): Statement[] {
+  const checked = JSON.stringify(mapping);
   return ['recordings', 'practices'].map(table => ({
-    sql: `UPDATE ${table} SET sidesChecked = ?, updatedAt = ?
-          WHERE installId = ? AND json_extract(tracker, '$.id') = ?`,
-    params: [JSON.stringify(mapping), Date.now(), installId, trackerId],
+    sql: `UPDATE ${table} SET sidesChecked = ?, updatedAt = iif(sidesChecked IS NULL, updatedAt + 1, ?)
+          WHERE installId = ? AND json_extract(tracker, '$.id') = ? AND sidesChecked IS NOT ?`,
+    params: [checked, Date.now(), installId, trackerId, checked],
   }));
 }

@@ -10,6 +10,11 @@ export const subjects = defineTable<Subject & { codeKey: string }>('subjects');
 export const getSubject = (db: Database, id: string): Promise<Subject | null> =>
   subjects.get(db, id);
 
+/** Whatever the code's case. */
+export async function findSubject(db: Database, code: string): Promise<Subject | undefined> {
+  return (await subjects.where(db, 'codeKey = ?', [foldCase(code)]))[0];
+}
+
 export interface ListedSubject extends Subject {
   recordingCount: number;
 }
@@ -29,13 +34,12 @@ export async function saveSubject(
   details: SubjectDetails,
   { id, createdAt }: Pick<Subject, 'id' | 'createdAt'> = { id: newId(), createdAt: Date.now() },
 ): Promise<Subject> {
-  const codeKey = foldCase(details.code);
-  const [holder] = await subjects.where(db, 'codeKey = ? AND id != ?', [codeKey, id]);
-  if (holder) {
+  const holder = await findSubject(db, details.code);
+  if (holder && holder.id !== id) {
     throw new CodeTakenError(`There is already a subject with the code ${holder.code}`);
   }
   const subject = { ...details, id, createdAt, updatedAt: Date.now() };
-  await db.write([subjects.save({ ...subject, codeKey })]);
+  await db.write([subjects.save({ ...subject, codeKey: foldCase(details.code) })]);
   return subject;
 }
 

@@ -53,16 +53,22 @@ export async function loadTake(db: Database, recording: Recording): Promise<Take
   return takeOf(data, recording.tracker);
 }
 
-/** Frames never change once saved, so this tells when a loaded take is out of date. */
-export function takeKey(recording: Recording): string {
-  return JSON.stringify([recording.id, recording.frameCount, sideCorrection(recording)]);
+/**
+ * Frames never change once saved, so this tells when a loaded take is out of date. A damaged take's
+ * key is not its recording's, as a restore may mend it.
+ */
+export function takeKey(
+  recording: Recording,
+  { frameCount }: Recording | Take = recording,
+): string {
+  return JSON.stringify([recording.id, frameCount, sideCorrection(recording)]);
 }
 
 /** Record, Replay and Analysis follow one another, and share one copy of the take. */
 const latest = new WeakMap<Database, { key: string; take: Take }>();
 
 export function holdTake(db: Database, recording: Recording, take: Take): void {
-  latest.set(db, { key: takeKey(recording), take });
+  latest.set(db, { key: takeKey(recording, take), take });
 }
 
 export interface OpenedTake {

@@ -1,9 +1,8 @@
-import { foldCase } from '../../domain/text';
 import type { Recording, RecordingWithSubject } from '../../types/model/recording';
 import type { Subject } from '../../types/model/subject';
 import type { Work } from '../../utils/work';
 import type { Database } from '../database/database';
-import { saveSubject, subjects } from '../database/subjects';
+import { findSubject, saveSubject } from '../database/subjects';
 import { saveTake } from '../database/takes';
 import type { Candidate } from './previewFiles';
 import { readPicked } from './readPicked';
@@ -14,7 +13,7 @@ export interface Filing extends Pick<Recording, 'taskLabel' | 'startedAt'> {
 }
 
 async function subjectCoded(db: Database, code: string): Promise<Subject> {
-  const [subject] = await subjects.where(db, 'codeKey = ?', [foldCase(code)]);
+  const subject = await findSubject(db, code);
   return subject ?? saveSubject(db, { code, affectedSide: 'unknown', conditionNote: null });
 }
 

@@ -1,11 +1,10 @@
 import { STARTING_ROUTINE } from '../../domain/practice/routine';
-import { foldCase } from '../../domain/text';
 import type { Exercise, Practice } from '../../types/model/practice';
 import type { AffectedSide, Subject } from '../../types/model/subject';
 import type { Database } from '../database/database';
 import { listPractices } from '../database/practices';
 import { routines, saveRoutine } from '../database/routines';
-import { getSubject, saveSubject, subjects } from '../database/subjects';
+import { findSubject, getSubject, saveSubject } from '../database/subjects';
 
 export const OWN_CODE = 'Me';
 
@@ -37,7 +36,7 @@ export async function setUpPractice(
   chosen: Subject | null,
   affectedSide: AffectedSide,
 ): Promise<Subject> {
-  const existing = chosen ?? (await subjects.where(db, 'codeKey = ?', [foldCase(OWN_CODE)])).at(0);
+  const existing = chosen ?? (await findSubject(db, OWN_CODE));
   const { code = OWN_CODE, conditionNote = null } = existing ?? {};
   const subject = await saveSubject(db, { code, conditionNote, affectedSide }, existing);
   if (!(await routines.get(db, subject.id))) {

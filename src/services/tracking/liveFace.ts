@@ -111,7 +111,8 @@ export function createLiveFace(tracker: FaceTracker, sides: () => SideMapping): 
       if (!foreground) {
         interruptions.emit('backgrounded');
       }
-      return change();
+      // Android stops the camera at every pause, so even the briefest needs a new start.
+      return change(foreground ? undefined : stop);
     },
     onInterruption: interruptions.subscribe,
   };

@@ -51,6 +51,14 @@ test.each<[string, () => string]>([
   ['times with thousands marked', () => withTimes('tMs', tMs => `"${tMs.toLocaleString('en')}"`)],
   ['times in microseconds', () => withTimes('timestamp_us', tMs => tMs * 1000)],
   ['dates and times', () => withTimes('time', tMs => new Date(86399000 + tMs).toISOString())],
+  [
+    'local times across a change of time zone',
+    () =>
+      withTimes('time', tMs => {
+        const [offset, minutes] = tMs < 3000 ? ['-03:30', -210] : ['+0100', 60];
+        return new Date(86399000 + tMs + 60000 * minutes).toISOString().replace('Z', offset);
+      }),
+  ],
 ])('%s give the clean file’s take', (_, make) => {
   const { take } = read(make());
   expect(bytesOf(take.data) === bytesOf(expected.data)).toBe(true);

@@ -16,6 +16,17 @@ const poseAt = (take: Take, index = 0) =>
   Object.fromEntries(CHANNEL_KEYS.map((key, at) => [key, +frameAt(take, index)[at].toFixed(2)]));
 const reversed = (csv: string) => csv.replace(/.+/g, line => `${line.split(',').reverse()}`);
 
+const retitled = (csv: string, change: (initial: string) => string) =>
+  csv.replace(/.+/, header => header.replace(/\b\w/g, change));
+const camelCased = (csv: string) => retitled(csv, initial => initial.toLowerCase());
+const pascalCased = (csv: string) => retitled(csv, initial => initial.toUpperCase());
+
+function withColumns(csv: string, titles: string[]) {
+  const names = csv.split(/\r?\n/)[0].toLowerCase().split(',');
+  const places = titles.map(title => names.indexOf(title.toLowerCase()));
+  return csv.replace(/.+/g, line => `${places.map(at => line.split(',')[at])}`);
+}
+
 describe('Live Link Face', () => {
   const TIMES = ['10:00:00:00.000', '10:00:00:01.000'];
   const VALUES = {
@@ -45,15 +56,57 @@ describe('Live Link Face', () => {
         headPitch: -17.19,
       });
       expect(take.tracker.coupled).toEqual(['browOuterUp', 'eyeWide']);
-      expect(read(csv.toLowerCase())).toEqual(take);
-      expect(read(reversed(csv))).toEqual(take);
       expect(read(csv.replace('Timecode,BlendShapeCount', 'time,other'))).toEqual(take);
-
-      const unclear = reversed(csv).toUpperCase();
-      expect(() => read(unclear)).toThrow(expect.objectContaining({ question: 'liveLinkHeader' }));
-      expect(read(unclear, { liveLinkHeader: header })).toEqual(take);
     },
   );
+
+  describe.each([
+    ['newer', 'older', camelCased],
+    ['older', 'newer', pascalCased],
+  ] as const)('an edited %s header', (header, other, inOtherCase) => {
+    const ASKS = expect.objectContaining({ question: 'liveLinkHeader' });
+    const inOtherOrder = (csv: string) =>
+      withColumns(csv, liveLinkCsv(other, []).trim().split(','));
+    const glance = {
+      mouthSmileLeft: 0.8,
+      eyeLookOutLeft: 0.5,
+      eyeLookInRight: 0.5,
+      LeftEyeYaw: header === 'older' ? 0.3 : -0.3,
+      RightEyeYaw: header === 'older' ? 0.3 : -0.3,
+    };
+    const [telling, silent] = [glance, VALUES].map(values => liveLinkCsv(header, TIMES, values));
+
+    test.each<[string, (csv: string) => string]>([
+      ['reordered', reversed],
+      ['in lower case', csv => csv.toLowerCase()],
+      ['in the other header’s case', inOtherCase],
+      ['in the other header’s order', inOtherOrder],
+      ['reordered, and in the other’s case', csv => inOtherCase(reversed(csv))],
+      ['in capitals, and in the other’s order', csv => inOtherOrder(csv).toUpperCase()],
+    ])('%s: the eyes settle the sides, or else the user does', (_, edit) => {
+      expect(read(edit(telling))).toEqual(read(telling));
+      expect(() => read(edit(silent))).toThrow(ASKS);
+      expect(read(edit(silent), { liveLinkHeader: header })).toEqual(read(silent));
+    });
+
+    test('that passes for the other is asked about when the eyes contradict it', () => {
+      const disguised = inOtherOrder(telling).replace(/.+\n/, liveLinkCsv(other, []));
+      expect(() => read(disguised)).toThrow(ASKS);
+      expect(read(disguised, { liveLinkHeader: header })).toEqual(read(telling));
+    });
+
+    test('cut down to one pair is still known by its timecodes', () => {
+      const cut = withColumns(silent, ['Timecode', 'mouthSmileLeft', 'mouthSmileRight']);
+      expect(() => read(cut)).toThrow(ASKS);
+      expect(poseAt(read(cut, { liveLinkHeader: header }))).toMatchObject(SMILES[header]);
+    });
+  });
+
+  test('the older header’s locations alone are still mirrored', () => {
+    const csv = liveLinkCsv('older', TIMES, VALUES);
+    const take = read(withColumns(csv, csv.split(',').slice(2, 54)), { rateHz: 60 });
+    expect(poseAt(take)).toMatchObject(SMILES.older);
+  });
 
   test('the user’s swap turns the whole face round', () => {
     const take = read(liveLinkCsv('newer', TIMES, VALUES), { swapSides: true });
@@ -94,6 +147,11 @@ test('raw ARKit spellings are mirrored, and a missing column changes sides with 
   expect(take.tracker.unmeasured).not.toContain('mouthSmileRight');
 });
 
+test('any raw ARKit pair is mirrored, whichever columns were kept', () => {
+  const take = read('tMs,noseSneer_L,noseSneer_R\n0,0.9,0.1\n');
+  expect(poseAt(take)).toMatchObject({ noseSneerRight: 0.9, noseSneerLeft: 0.1 });
+});
+
 test('MediaPipe’s blind columns are not measured, but a still side or a still smile is', () => {
   const keys = LOCATIONS.slice(0, -1).map(({ key }) => key);
   const cells = keys.map(key => (key === 'noseSneerLeft' ? 0.4 : 0.001));
@@ -129,6 +187,16 @@ test('MediaPipe’s blind columns are not measured, but a still side or a still 
       blink.symmetryIndex,
       blink.movementBalance,
     ]).toEqual(figures.map(near));
+  });
+
+  test.each([
+    ['range-of-motion', camelCased],
+    ['short-take', camelCased],
+    ['neutral-old-header', pascalCased],
+    ['resaved-old-header', pascalCased],
+  ])('%s keeps its sides in the other header’s case', (name, recased) => {
+    const csv = readFileSync(testDataPath('recordings', `${name}.csv`), 'utf8');
+    expect(poseAt(read(recased(csv)), 300)).toEqual(poseAt(real(name), 300));
   });
 
   test('winks close the correct eye', () => {

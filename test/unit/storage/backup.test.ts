@@ -2,8 +2,10 @@ import fc from 'fast-check';
 import { UNSWAPPED } from '../../../src/domain/sides';
 import { getRecording, recordings } from '../../../src/services/database/recordings';
 import { openDatabase } from '../../../src/services/database/database';
-import { readSettings } from '../../../src/services/database/settings';
+import { sideCheckStatements } from '../../../src/services/database/recordingEdits';
+import { readSettings, settingStatement } from '../../../src/services/database/settings';
 import { listSubjects } from '../../../src/services/database/subjects';
+import { openTake } from '../../../src/services/database/takes';
 import { messageOf } from '../../../src/utils/errors';
 import { addSubject, memoryDatabase, memoryDriver } from '../../standins/memoryDatabase';
 import { limitStorage } from '../../standins/wasmDriver';
@@ -70,6 +72,53 @@ test('newer work wins, whichever side has it, and a side check is never lost', a
   expect(await dump(home)).toEqual(await dump(clinic));
 });
 
+describe('a side check made after a backup', () => {
+  const REVERSED = { ...UNSWAPPED, pairs: true };
+  const checkSides = (db, sidesChecked) =>
+    db.write([
+      settingStatement('preferences', { installId: 'home', sidesChecked }),
+      ...sideCheckStatements('home', 'scripted', sidesChecked),
+    ]);
+
+  async function recordedAtHome() {
+    const { home, clinic, recording } = await setUp();
+    await home.write([recordings.update(recording.id, { installId: 'home', updatedAt: 1000 })]);
+    return { home, clinic, id: recording.id };
+  }
+
+  test('corrects this device’s recordings when they come back', async () => {
+    const { home, id } = await recordedAtHome();
+    const bytes = await backUp(home);
+    await home.erase([recordings.remove(id)]);
+    await checkSides(home, REVERSED);
+    await restore(home, bytes);
+    expect((await getRecording(home, id)).sidesChecked).toEqual(REVERSED);
+  });
+
+  test('is not undone by a copy that was relabelled under an earlier check', async () => {
+    const { home, clinic, id } = await recordedAtHome();
+    await checkSides(home, UNSWAPPED);
+    await restore(clinic, await backUp(home));
+    await checkSides(home, REVERSED);
+    await clinic.write([recordings.update(id, { notes: 'clinic', updatedAt: Date.now() + 9 })]);
+    await restore(home, await backUp(clinic));
+    expect(await getRecording(home, id)).toMatchObject({ notes: 'clinic', sidesChecked: REVERSED });
+  });
+
+  test('reaches the clinic without wiping its notes, when repeated too', async () => {
+    const { home, clinic, id } = await recordedAtHome();
+    await restore(clinic, await backUp(home));
+    await clinic.write([recordings.update(id, { notes: 'clinic', updatedAt: 2000 })]);
+    await checkSides(home, REVERSED);
+    await checkSides(home, REVERSED);
+    await restore(clinic, await backUp(home));
+    expect(await getRecording(clinic, id)).toMatchObject({
+      notes: 'clinic',
+      sidesChecked: REVERSED,
+    });
+  });
+});
+
 test.each([
   [true, [['p-001', 1]]],
   [
@@ -106,14 +155,16 @@ test('a file that is cut short or changed anywhere stores nothing', async () => 
 });
 
 test('a damaged second can be left out, and is mended by a good copy', async () => {
-  const { home, clinic, bytes } = await setUp();
+  const { home, clinic, bytes, recording } = await setUp();
+  const openedFrames = async () => (await openTake(clinic, recording.id)).take.frameCount;
   const damaged = Buffer.from(bytes);
   damaged[bytes.length - 1000] ^= 1;
   const acceptDamage = jest.fn();
   await restore(clinic, damaged, { acceptDamage });
   expect(acceptDamage).toHaveBeenCalledWith(1);
-  expect((await dump(clinic)).chunks).toHaveLength(2);
+  expect(await openedFrames()).toBe(120);
   await restore(clinic, bytes);
+  expect(await openedFrames()).toBe(180);
   expect(await dump(clinic)).toEqual(await dump(home));
 });
 

@@ -28,6 +28,7 @@ const NAMES_FRAME = /^frame(index|idx|number|no|id)?$/;
 /** `H:MM:SS:FF.sss`, or a time of day with or without its date. */
 const TIME_OF_DAY =
   /(?:^|[\sT])(\d+):(\d\d?):(\d\d?(?:[.,]\d+)?)(?::(\d\d?(?:[.,]\d+)?))?(?:$|[\sZ+-])/;
+const ZONE = /([+-])(\d\d):?(\d\d)?\s*$/;
 const THOUSANDS = /^[1-9]\d{0,2}\W+\d{3}$/;
 /** Live Link Face counts sixtieths at every frame rate. */
 const TIMECODE_BASE = 60;
@@ -40,7 +41,9 @@ function timeOfDayMs(cell: string): number {
     return NaN;
   }
   const seconds = numberIn(parts[3]) + numberIn(parts[4] ?? '0') / TIMECODE_BASE;
-  return 1000 * (3600 * +parts[1] + 60 * +parts[2] + seconds);
+  const zone = ZONE.exec(cell);
+  const zoneMinutes = zone ? +`${zone[1]}1` * (60 * +zone[2] + +(zone[3] ?? 0)) : 0;
+  return 1000 * (3600 * +parts[1] + 60 * (+parts[2] - zoneMinutes) + seconds);
 }
 
 function scaled(at: number, msPerCount: number, remark?: string): Clock {

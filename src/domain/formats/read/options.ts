@@ -23,7 +23,7 @@ export const readOptions = z
     timeUnit: z.enum(TIME_UNIT_KEYS),
     /** For a file with no usable times. */
     rateHz: typedRate,
-    /** For a Live Link Face file whose header has lost both its order and its case. */
+    /** For a Live Link Face file that does not show which header it had. */
     liveLinkHeader: z.enum(['newer', 'older']),
     /** Exchanges left and right after the file is read in the usual way. */
     swapSides: z.boolean(),

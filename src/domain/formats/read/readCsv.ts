@@ -28,8 +28,8 @@ function rowReader(
       throw endsHere ? new IncompleteRow(row, reason) : rowError(row, reason);
     }
     firstMs ??= timeMs;
-    const pastMidnight = clock.daily && timeMs < firstMs - DAY_MS / 2;
-    timeline.add(pastMidnight ? timeMs + DAY_MS : timeMs, row);
+    const midnights = clock.daily ? Math.round((firstMs - timeMs) / DAY_MS) : 0;
+    timeline.add(timeMs + midnights * DAY_MS, row);
   };
 }
 
@@ -58,10 +58,10 @@ function clearDeadChannels(data: Float32Array, { groups, level }: CsvSource['bli
 export function* readCsv(bytes: Uint8Array, options: ReadOptions): Steps<Reading> {
   const text = yield* csvText(bytes);
   const header = findHeader(text);
-  const source = sourceOf(header, options);
+  const source = sourceOf(header, text, options);
   const values = new ValueReader(header, source);
   const timeline = new Timeline('row');
-  const remarks = [source.remark];
+  const remarks: (string | undefined)[] = [];
   let readRow: ReturnType<typeof rowReader> | undefined;
   let incomplete: IncompleteRow | undefined;
   let row = 0;
@@ -103,12 +103,9 @@ export function* readCsv(bytes: Uint8Array, options: ReadOptions): Steps<Reading
   const unseen = [...values.absentChannels(), ...clearDeadChannels(data, source.blind)];
   const unmeasured = CHANNEL_KEYS.filter((_, channel) => unseen.includes(channel));
   const take = takeOf(data, trackerOf(source, unmeasured));
-  const { formatName, sides, sidesAdvice } = source;
   return {
     take,
-    formatName,
-    sides,
-    sidesAdvice,
+    ...source.identify(data),
     remarks: [...remarks, ...timeRemarks].filter(remark => remark !== undefined),
     labels: {},
   };

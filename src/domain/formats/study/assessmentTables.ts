@@ -1,5 +1,6 @@
+import type { Figure } from '../../assessment/results';
 import { EXPRESSIONS } from '../../expressions';
-import { SIDES } from '../../locations';
+import { SIDES, type BySide } from '../../locations';
 import {
   SCALE,
   decimal,
@@ -27,6 +28,16 @@ const VISIT_COLUMNS: Column<Item>[] = [
   ),
 ];
 
+const EXCURSION_COLUMNS: Column<{ excursion: BySide<Figure> }>[] = [
+  decimal('excursionLeft', SCALE, 'The left side’s hold less its rest', row => row.excursion.left),
+  decimal(
+    'excursionRight',
+    SCALE,
+    'The right side’s hold less its rest',
+    row => row.excursion.right,
+  ),
+];
+
 export const ASSESSMENTS = studyTable(
   {
     name: 'assessments',
@@ -45,13 +56,7 @@ export const ASSESSMENTS = studyTable(
     row => row.assessment.recordings[row.expression]?.id,
   ),
   integer('repetitions', 'count', 'Repetitions that could be measured', row => row.repetitions),
-  decimal('excursionLeft', SCALE, 'The left side’s hold less its rest', row => row.excursion.left),
-  decimal(
-    'excursionRight',
-    SCALE,
-    'The right side’s hold less its rest',
-    row => row.excursion.right,
-  ),
+  ...EXCURSION_COLUMNS,
   decimal('reachedLeft', SCALE, 'The level that the left side held', row => row.reached.left),
   decimal('reachedRight', SCALE, 'The level that the right side held', row => row.reached.right),
   decimal('ratio', 'ratio', 'The excursion of ratioSide ÷ the other’s', row => row.ratio),
@@ -101,13 +106,7 @@ export const SYNKINESIS = studyTable(
   ...VISIT_COLUMNS,
   text('expression', 'The intended movement', row => row.expression, EXPRESSIONS),
   text('pair', 'The location watched', row => row.pair),
-  decimal('excursionLeft', SCALE, 'The left side’s hold less its rest', row => row.excursion.left),
-  decimal(
-    'excursionRight',
-    SCALE,
-    'The right side’s hold less its rest',
-    row => row.excursion.right,
-  ),
+  ...EXCURSION_COLUMNS,
   decimal(
     'excess',
     SCALE,
