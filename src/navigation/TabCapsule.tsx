@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { Press } from '../components/ui/Press';
@@ -8,6 +8,8 @@ import { DRIVER } from '../config/motion';
 import { floatingShadow, palette, radius, size, space } from '../config/theme';
 import { useBottomSpace } from '../hooks/useBottomSpace';
 import { useMotionMs } from '../hooks/useMotionMs';
+
+const PRELOAD_AFTER_MS = 400;
 
 const ICONS: Record<string, IconName> = {
   Live: 'face-recognition',
@@ -56,6 +58,14 @@ function Tab({
 }
 
 export function TabCapsule({ state, navigation }: BottomTabBarProps): ReactNode {
+  useEffect(() => {
+    // The lists are made ready once Live has drawn, so that neither the launch nor a tap waits.
+    const timer = setTimeout(
+      () => ['Subjects', 'Recordings'].forEach(name => navigation.preload(name)),
+      PRELOAD_AFTER_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [navigation]);
   return (
     <View role="tablist" style={[styles.capsule, { bottom: useBottomSpace() }]}>
       {state.routes.map(({ name }, index) => (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns/isSameDay';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type FlatList } from 'react-native';
 import { space } from '../../config/theme';
 import type { RecordingFilter } from '../../services/database/recordings';
 import { useAppDispatch } from '../../store/hooks';
@@ -25,7 +25,9 @@ interface Props {
   empty?: ReactElement;
 }
 
-const PAGE = 40;
+const PAGE = 20;
+/** Rows are reused when the filter changes, which is far quicker than making their gestures anew. */
+const byPlace = (_: unknown, index: number): string => String(index);
 
 function NoRecordings({ subjectId }: RecordingFilter): ReactNode {
   const navigation = useNavigation();
@@ -45,7 +47,11 @@ function NoRecordings({ subjectId }: RecordingFilter): ReactNode {
 
 /** Recordings under their days, newest first. It scrolls by itself. */
 export function RecordingList({ filter, selection, onToggle, empty }: Props): ReactNode {
-  const [limit, setLimit] = useState(PAGE);
+  const filterKey = JSON.stringify(filter);
+  const [paging, setPaging] = useState({ filterKey, limit: PAGE });
+  const limit = paging.filterKey === filterKey ? paging.limit : PAGE;
+  const list = useRef<FlatList<RecordingWithSubject>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
   const [edited, setEdited] = useState<RecordingWithSubject>();
   const query = useRecordingsQuery({ ...filter, limit });
   return (
@@ -54,8 +60,12 @@ export function RecordingList({ filter, selection, onToggle, empty }: Props): Re
         {recordings => (
           <List
             data={recordings}
+            ref={list}
+            keyExtractor={byPlace}
             initialNumToRender={8}
-            onEndReached={() => recordings.length === limit && setLimit(2 * limit)}
+            onEndReached={() =>
+              recordings.length === limit && setPaging({ filterKey, limit: 2 * limit })
+            }
             ListEmptyComponent={empty ?? <NoRecordings subjectId={filter.subjectId} />}
             renderItem={({ item, index }) => (
               <>

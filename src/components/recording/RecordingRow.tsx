@@ -27,7 +27,7 @@ export const RecordingRow = memo(({ recording, selected, onToggle, onEdit }: Pro
     tag: recording.status === 'recovered' ? 'Recovered' : undefined,
   };
   return selected === undefined ? (
-    <SwipeToDelete onDelete={() => deleteRecordings([id])}>
+    <SwipeToDelete itemId={id} onDelete={() => deleteRecordings([id])}>
       {swiped => (
         <Row
           {...words}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { DRIVER } from '../../config/motion';
@@ -11,16 +11,27 @@ import { Text } from '../ui/Text';
 const REVEAL = 96;
 
 interface Props {
+  /** What the row now shows. A swipe never carries over to something else. */
+  itemId: string;
   onDelete(): Promise<unknown>;
   /** A browser ends a swipe with a click, which the row must then ignore. */
   children(swiped: boolean): ReactNode;
 }
 
-export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
+export function SwipeToDelete({ itemId, onDelete, children }: Props): ReactNode {
   const duration = useMotionMs();
   const [translateX] = useState(() => new Animated.Value(0));
   const [restsAt, setRestsAt] = useState(0);
   const [revealed, setRevealed] = useState(false);
+
+  useLayoutEffect(
+    () => () => {
+      translateX.setValue(0);
+      setRestsAt(0);
+      setRevealed(false);
+    },
+    [itemId, translateX],
+  );
 
   function settle(toValue: number): void {
     setRestsAt(toValue);

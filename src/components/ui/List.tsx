@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { space } from '../../config/theme';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
@@ -7,12 +7,13 @@ import { layout } from './layout';
 const Gap = (): ReactNode => <View style={styles.gap} />;
 
 /** A long list, for a `Screen` or `Sheet` with `scroll={false}`. */
-export function List<Item>(props: FlatListProps<Item>): ReactNode {
+export function List<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactNode {
   const paddingBottom = useBottomSpace();
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
-      windowSize={5}
+      windowSize={3}
+      maxToRenderPerBatch={6}
       ItemSeparatorComponent={Gap}
       contentContainerStyle={[layout.column, styles.content, { paddingBottom }]}
       {...props}

@@ -72,7 +72,6 @@ export function RecordingsScreen(): ReactNode {
   return (
     <Screen leading="root" scroll={false} {...(selecting ?? browsing)}>
       <RecordingList
-        key={JSON.stringify(filter)}
         filter={filter}
         selection={selection}
         onToggle={toggle}
