@@ -47,7 +47,7 @@ export async function ask({
   return (await choose({ ...prompt, choices })) === confirmLabel;
 }
 
-export const DISCARD_CHANGES: Question = {
+const DISCARD_CHANGES: Question = {
   title: 'Discard your changes?',
   message: 'They have not been saved.',
   confirmLabel: 'Discard',

@@ -6,7 +6,7 @@ import {
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import { toByteArray } from 'base64-js';
-import { read, stat } from 'react-native-fs';
+import { read, stat, unlink } from 'react-native-fs';
 import FileSlice from '../../../specs/NativeFileSliceIOS';
 import type { PickedFile } from '../files/files';
 
@@ -28,12 +28,27 @@ async function copyToCache(uri: string): Promise<string> {
   return decodeURIComponent(copy.localUri.replace('file://', ''));
 }
 
-async function openPicked({ uri, name, size }: DocumentPickerResponse): Promise<PickedFile> {
+/** Live Link Face keeps a video of the face beside each CSV, so one is easily picked with it. */
+async function refusePicture(uri: string, name: string, sizeBytes: number): Promise<PickedFile> {
+  if (uri.startsWith('file:')) {
+    // iOS's picker has already made a copy, which this moves.
+    await unlink(await copyToCache(uri));
+  }
+  const refusal = new Error('Mimetry takes no pictures or videos');
+  return { name, sizeBytes, read: () => Promise.reject(refusal) };
+}
+
+async function openPicked(picked: DocumentPickerResponse): Promise<PickedFile> {
+  const { uri, size, type } = picked;
+  const name = picked.name ?? 'Unnamed file';
+  if (/^(image|video)\//.test(type ?? '')) {
+    return refusePicture(uri, name, size ?? 1);
+  }
   // On Android the picker refuses to copy an empty file.
   const path = size === 0 ? null : await copyToCache(uri);
   const sizeBytes = path ? (await stat(path)).size : 0;
   return {
-    name: name ?? 'Unnamed file',
+    name,
     sizeBytes,
     async read(offset, length) {
       const count = Math.min(length, sizeBytes - offset);
