@@ -73,3 +73,21 @@ test('events are added, edited and deleted, and so is their subject @clinic', as
   await app.press('Edit subject', 'Delete subject', 'Delete');
   await expect(app.text('No subjects yet – add one')).toBeVisible();
 });
+
+test('two trackers stay apart, and a coupled pair gives no ratio @clinic', async ({ app }) => {
+  await app.open();
+  await app.panel('Load a subject seen with two trackers');
+  await app.tab('Subjects');
+  await app.press(/^S-005/);
+  await app.select('Expression', 'Snarl');
+  await expect(app.text('Points from different trackers are not joined')).toBeVisible();
+  await expect(app.text('do not read it as recovery')).toBeVisible();
+  await app.press('Results');
+  await expect(app.text(/^S-005_F…0000042 · \d+ \w+ \d{4}/)).toBeVisible();
+  await expect(app.text(/^No ratio: .* may hide a weak side/)).toBeVisible();
+  await app.press('Replay Snarl', 'Analysis');
+  await expect(app.text('the index and the chart may hide a weak side')).toBeVisible();
+  await app.tab('All locations');
+  await app.press('Nose, wrinkled');
+  await expect(app.text('does not see this location')).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import type { SubjectDetails } from '../../src/domain/subject';
 import type { BySide } from '../../src/domain/locations';
+import { SOLVER_LIMITS } from '../../src/domain/solver/solver';
 import type { TrackerProfile } from '../../src/domain/take';
 import type { EventKind } from '../../src/types/model/event';
 import type { SideTraits, Traits } from './scriptedPerson';
@@ -131,3 +132,23 @@ const control: SampleCase = {
 };
 
 export const SAMPLE_CASES = { flaccid, synkinetic, bilateral, control };
+
+const LANDMARKS = { id: 'sample-landmarks', name: 'Sample landmarks', ...SOLVER_LIMITS };
+
+/** The later visits have the solver's unmeasured and coupled locations. The code is the longest allowed. */
+export const TWO_TRACKERS: SampleCase = {
+  code: 'S-005_FACIALNERVECLINIC_COHORT_B_0000042',
+  affectedSide: 'left',
+  conditionNote: 'Sample: followed up on another kind of phone',
+  events: [{ daysAgo: 70, kind: 'surgery' }],
+  visits: [
+    { daysAgo: 60, left: { strength: 0.3 }, graded: { left: 'wide absent drooped 23222 00000' } },
+    { daysAgo: 30, left: { strength: 0.5 }, tracker: LANDMARKS, sidesChecked: null },
+    {
+      daysAgo: 5,
+      left: side([0.7, 0.9, 0.7, 0.97, 0.7], { synkinesis: 0.2 }),
+      tracker: LANDMARKS,
+      sidesChecked: null,
+    },
+  ],
+};

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import type { ExpressionResult } from '../../domain/assessment/results';
 import {
   SHORT_NAMES,
@@ -22,6 +22,9 @@ function ExpressionLine({ result }: { result: ExpressionResult }): ReactNode {
   const { left, right } = eyes ? result.reached : result.excursion;
   const barred = typeof left === 'number';
   const brief = barred && (eyes || typeof result.ratio === 'number');
+  // The columns grow with the text, so that every line wraps alike and the bars share one scale.
+  const { fontScale } = useWindowDimensions();
+  const figureStyle = [styles.figure, { minWidth: 84 * fontScale }];
   return (
     <View
       accessible
@@ -29,7 +32,7 @@ function ExpressionLine({ result }: { result: ExpressionResult }): ReactNode {
       aria-label={`${name}. ${describeMovement(result)}`}
       style={layout.spread}
     >
-      <Text variant="small" style={styles.name}>
+      <Text variant="small" style={{ minWidth: `${Math.min(100, 33 * fontScale)}%` }}>
         {name}
       </Text>
       {barred && (
@@ -37,13 +40,13 @@ function ExpressionLine({ result }: { result: ExpressionResult }): ReactNode {
           <View style={styles.bars}>
             <SideBars label={name} left={left} right={numberOf(right)} />
           </View>
-          <Text variant="label" tabular style={styles.figure}>
+          <Text variant="label" tabular style={figureStyle}>
             {eyes ? `${figureText(left)} / ${figureText(right)}` : brief && leadText(result)}
           </Text>
         </View>
       )}
       {!brief && (
-        <Text variant="caption" colour="secondary" style={styles.figure}>
+        <Text variant="caption" colour="secondary" style={figureStyle}>
           {leadText(result)}
         </Text>
       )}
@@ -74,8 +77,7 @@ export function VisitSummary({ results }: { results: AssessmentResults }): React
 }
 
 const styles = StyleSheet.create({
-  name: { minWidth: '33%' },
   measured: { flexGrow: 1, maxWidth: '100%' },
   bars: { flexGrow: 1, minWidth: 56 },
-  figure: { minWidth: 84, flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
+  figure: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
 });

@@ -32,8 +32,10 @@ interface Props {
   format?(value: number): string;
   /** Shows the shape alone, for someone who would rather not see numbers. */
   hideValues?: boolean;
-  /** For a chart that stands by another with the same events. */
-  hideEventKey?: boolean;
+  /** The axis spans these too, so that charts above each other line up when one lacks a point. */
+  dates?: readonly number[];
+  /** For a chart that stands under another with the same events and trackers. */
+  hideNotes?: boolean;
 }
 
 const shortNumber = (value: number): string => String(Number(value.toFixed(2)));
@@ -61,7 +63,8 @@ export function TrendChart({
   events = [],
   format = shortNumber,
   hideValues,
-  hideEventKey,
+  dates = [],
+  hideNotes,
 }: Props): ReactNode {
   const points = inDateOrder(series.flatMap(each => each.points));
   if (points.length === 0) {
@@ -69,7 +72,8 @@ export function TrendChart({
   }
   const drawn = series.map((each, order) => ({ ...each, stroke: seriesStroke(each.side, order) }));
   const numbered = inDateOrder(events);
-  const [visitDates, eventDates] = [points, numbered].map(dated => dated.map(({ at }) => at));
+  const visitDates = [...dates, ...points.map(({ at }) => at)];
+  const eventDates = numbered.map(({ at }) => at);
   const x = dateRange([...visitDates, ...eventDates]);
   const y = widened(
     domain,
@@ -112,8 +116,8 @@ export function TrendChart({
           </>
         )}
       </Plot>
-      {!hideEventKey && events.length > 0 && <EventKey events={numbered} />}
-      {linesByTracker(points).length > 1 && (
+      {!hideNotes && events.length > 0 && <EventKey events={numbered} />}
+      {!hideNotes && linesByTracker(points).length > 1 && (
         <Text variant="caption" colour="secondary">
           Points from different trackers are not joined: their figures cannot be compared.
         </Text>

@@ -103,8 +103,8 @@ export function expressionDifferences(both: Both<ExpressionResult>): FigureRow[]
   const [a, b] = both;
   const timing =
     a.expression === 'pucker'
-      ? [row('Speed, /s', [a.sizeSpeedPerS, b.sizeSpeedPerS], TENTHS)]
-      : [...sideRows('speed, /s', [a.peakSpeedPerS, b.peakSpeedPerS], TENTHS), lagRow(both)];
+      ? [row('Speed, per s', [a.sizeSpeedPerS, b.sizeSpeedPerS], TENTHS)]
+      : [...sideRows('speed, per s', [a.peakSpeedPerS, b.peakSpeedPerS], TENTHS), lagRow(both)];
   return [
     ...movementDifferences(both),
     ...timing,

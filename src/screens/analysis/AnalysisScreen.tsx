@@ -9,6 +9,7 @@ import { Tabs } from '../../components/ui/Tabs';
 import { siteForTask, type Site } from '../../domain/measures/sites';
 import { useTake } from '../../hooks/useTake';
 import type { ScreenProps } from '../../types/navigation';
+import { shortCode } from '../../utils/shortCode';
 import { AllLocations } from './AllLocations';
 import { Neurology } from './Neurology';
 import { NothingTracked } from './NothingTracked';
@@ -41,7 +42,7 @@ export function AnalysisScreen({ route }: ScreenProps<'Analysis'>): ReactNode {
   return (
     <Screen
       title="Analysis"
-      subtitle={opened && `${opened.subjectCode} · ${recordingTitle(opened)}`}
+      subtitle={opened && `${shortCode(opened.subjectCode)} · ${recordingTitle(opened)}`}
       actions={
         opened && (
           <IconButton icon="export-variant" label="Export" onPress={() => setExporting(true)} />

@@ -17,7 +17,7 @@ function remarkOn({ site, balance, weakerSide }: SiteSummary): string {
       : 'This location has no left and right';
   }
   if (balance === 'coupled') {
-    return 'It tends to report both alike, and may hide a weak side';
+    return 'This tracker cannot tell the sides apart here. It tends to report both alike, so the index and the chart may hide a weak side.';
   }
   return balance === 'tooLittleMovement'
     ? 'Balance needs both rest and movement'
@@ -32,6 +32,8 @@ interface MeasureProps {
 
 function Measure({ name, figure, textAlign }: MeasureProps): ReactNode {
   const isNumber = typeof figure === 'number';
+  // This reason is too long for a column, and the remark gives it in full.
+  const text = figure === 'coupled' ? 'not given' : figureText(figure);
   return (
     <View
       accessible
@@ -49,7 +51,7 @@ function Measure({ name, figure, textAlign }: MeasureProps): ReactNode {
           tabular
           style={[styles.figure, !isNumber && styles.reason, { textAlign }]}
         >
-          {figureText(figure).replace(/^./, first => first.toUpperCase())}
+          {text.replace(/^./, first => first.toUpperCase())}
         </Text>
       </View>
     </View>

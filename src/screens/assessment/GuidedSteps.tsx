@@ -16,6 +16,7 @@ import { useSideCheckOffer } from '../../hooks/useSideCheckOffer';
 import type { BegunAssessment } from '../../services/assessment/progress';
 import type { Question } from '../../utils/ask';
 import { toast } from '../../utils/toast';
+import { headerCode } from '../../utils/shortCode';
 import { RunningStep } from './RunningStep';
 import { StepButtons } from './StepButtons';
 import { StoppedStep } from './StoppedStep';
@@ -76,7 +77,7 @@ export function GuidedSteps({
             glass
             leading="close"
             title="Assessment"
-            subtitle={code}
+            subtitle={headerCode(code)}
             actions={<VoiceButton />}
           />
           <StepTrack

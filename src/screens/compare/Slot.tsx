@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { recordingTitle } from '../../components/recording/describe';
 import { Icon } from '../../components/ui/Icon';
 import { layout } from '../../components/ui/layout';
@@ -8,6 +8,7 @@ import { Text } from '../../components/ui/Text';
 import { space } from '../../config/theme';
 import type { RecordingWithSubject } from '../../types/model/recording';
 import { formatDateTime } from '../../utils/format';
+import { shortCode } from '../../utils/shortCode';
 
 interface Props {
   letter: string;
@@ -17,11 +18,17 @@ interface Props {
 
 /** Says what A or B is, and opens the choice of another. */
 export function Slot({ letter, recording, onPress }: Props): ReactNode {
+  // With large text, A stands above B.
+  const flexBasis = 120 * useWindowDimensions().fontScale;
   return (
-    <Press accessibilityHint="Chooses another" onPress={onPress} style={[layout.card, styles.slot]}>
+    <Press
+      accessibilityHint="Chooses another"
+      onPress={onPress}
+      style={[layout.card, styles.slot, { flexBasis }]}
+    >
       <View style={layout.row}>
-        <Text variant="label" numberOfLines={2} style={layout.fill}>
-          {letter} · {recording?.subjectCode ?? '…'}
+        <Text variant="label" style={layout.fill}>
+          {letter} · {recording ? shortCode(recording.subjectCode) : 'Not chosen'}
         </Text>
         <Icon name="chevron-down" size={20} />
       </View>
@@ -36,7 +43,8 @@ export function Slot({ letter, recording, onPress }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   slot: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 72,
     paddingVertical: space.sm,
     paddingLeft: space.md,

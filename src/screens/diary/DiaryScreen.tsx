@@ -14,6 +14,7 @@ import { useDiaryQuery } from '../../store/queries/practices';
 import { subjectActivated } from '../../store/slices/activeSubject';
 import { practiceChanged } from '../../store/slices/practice';
 import type { ScreenProps } from '../../types/navigation';
+import { headerCode } from '../../utils/shortCode';
 import { TrendCard } from './TrendCard';
 import { WeekCard } from './WeekCard';
 
@@ -35,7 +36,7 @@ export function DiaryScreen({ navigation, route }: ScreenProps<'Diary'>): ReactN
   }
 
   return (
-    <Screen title="Diary" subtitle={diary?.subject.code}>
+    <Screen title="Diary" subtitle={diary ? headerCode(diary.subject.code) : undefined}>
       <Loaded query={query} noun="subject">
         {({ practices }) => (
           <>

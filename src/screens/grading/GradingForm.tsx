@@ -14,6 +14,7 @@ import { nextUnscored, type GradingDraft } from '../../domain/sunnybrook/grading
 import { unscoredCount } from '../../domain/sunnybrook/scores';
 import type { Recording } from '../../types/model/recording';
 import type { Subject } from '../../types/model/subject';
+import { shortCode } from '../../utils/shortCode';
 import { DetailsCard } from './DetailsCard';
 import { ReplayButton } from './ReplayButton';
 import { RestingSection } from './RestingSection';
@@ -55,7 +56,7 @@ export function GradingForm({ subject, recordings, draft, gradingId }: Props): R
   return (
     <Screen
       title={GRADING_TITLE}
-      subtitle={side ? `${SIDE_NAMES[side]} side · ${subject.code}` : subject.code}
+      subtitle={side ? `${SIDE_NAMES[side]} side · ${shortCode(subject.code)}` : subject.code}
       leading="close"
       actions={
         <IconButton

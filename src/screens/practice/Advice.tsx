@@ -7,6 +7,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { AFFECTED_SIDE_PHRASES } from '../../domain/subject';
 import type { AffectedSide } from '../../types/model/subject';
+import { SideCheckRow } from './SideCheckRow';
 
 const POINTS: [IconName, title: string, text: string][] = [
   [
@@ -34,6 +35,7 @@ export function Advice({ affectedSide, onChangeSide, onStart }: Props): ReactNod
       leading="close"
       footer={<Button kind="main" label="Start" onPress={onStart} />}
     >
+      <SideCheckRow />
       {POINTS.map(([icon, title, text]) => (
         <Card key={icon} title={title} aside={<Icon name={icon} colour="accent" />}>
           <Text>{text}</Text>

@@ -54,6 +54,7 @@ function Movement({ result }: { result: ExpressionResult }): ReactNode {
       <Bars label="Excursion from rest" figures={result.excursion} />
       <Text variant={closing ? 'small' : 'body'}>
         {describeRatio(result)}
+        {result.ratio === 'coupled' && ' Even bars may hide a weak side.'}
         {closing &&
           ' Go by the level reached: a narrow eye has less far to go, and a wide one further.'}
       </Text>

@@ -17,6 +17,7 @@ import type { ScreenProps } from '../../types/navigation';
 import { ask, type Question } from '../../utils/ask';
 import { formatDateTime } from '../../utils/format';
 import { toast } from '../../utils/toast';
+import { shortCode } from '../../utils/shortCode';
 import { ExpressionCard } from './ExpressionCard';
 import { GradeButton } from './GradeButton';
 import { MissingSteps } from './MissingSteps';
@@ -95,7 +96,9 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
     <Screen
       title="Results"
       subtitle={
-        results ? `${results.subject.code} · ${formatDateTime(results.startedAt)}` : undefined
+        results
+          ? `${shortCode(results.subject.code)} · ${formatDateTime(results.startedAt)}`
+          : undefined
       }
       actions={
         results && <IconButton icon="delete-outline" label="Delete assessment" onPress={remove} />

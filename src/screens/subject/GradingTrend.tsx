@@ -46,7 +46,7 @@ export function GradingTrend({
           value={total}
           onChoose={setTotal}
         >
-          <Text variant="small" colour="secondary" style={layout.shrink}>
+          <Text variant="small" colour="secondary" style={[layout.shrink, styles.label]}>
             {label}
           </Text>
         </Select>
@@ -58,10 +58,7 @@ export function GradingTrend({
           <Badge label={first === latest ? formatDate(latest.gradedAt) : change} />
         </View>
       </View>
-      <Text variant="caption" colour="secondary">
-        {describeSum(latest)}
-      </Text>
-      {gradings.length > 1 && (
+      {gradings.length > 1 ? (
         <TrendChart
           label={label}
           series={series}
@@ -69,9 +66,16 @@ export function GradingTrend({
           events={eventMarks(events, datesOf(series))}
           format={formatScore}
         />
+      ) : (
+        <Text variant="caption" colour="secondary">
+          {describeSum(latest)}
+        </Text>
       )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingTop: space.xs } });
+const styles = StyleSheet.create({
+  card: { paddingTop: 0, paddingBottom: space.md },
+  label: { paddingVertical: space.sm },
+});

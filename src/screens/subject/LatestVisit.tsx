@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { VisitSummary } from '../../components/assessment/VisitSummary';
 import { Card } from '../../components/ui/Card';
 import { Chip } from '../../components/ui/Chip';
+import { layout } from '../../components/ui/layout';
 import { Loaded } from '../../components/ui/Loaded';
 import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
 import { space } from '../../config/theme';
 import { oneSide } from '../../domain/assessment/reading';
 import { sideQuestion } from '../../domain/assessment/wording';
@@ -18,17 +20,22 @@ export function LatestVisit({ visit }: { visit: Assessment }): ReactNode {
   const navigation = useNavigation();
   const doubted = query.data?.sideInDoubt && oneSide(query.data.subject.affectedSide);
   return (
-    <Card
-      title={`Assessment, ${formatDate(visit.startedAt)}`}
-      aside={
+    <Card style={styles.card}>
+      <View style={layout.spread}>
+        <View style={layout.shrink}>
+          <Text variant="strong" level={2}>
+            Assessment
+          </Text>
+          <Text variant="caption" colour="secondary">
+            {formatDate(visit.startedAt)}
+          </Text>
+        </View>
         <Chip
           label="Results"
           icon="chevron-right"
           onPress={() => navigation.navigate('Results', { assessmentId: visit.id })}
         />
-      }
-      style={styles.card}
-    >
+      </View>
       {doubted && (
         <Notice tone="warning" message={`${sideQuestion(doubted)} Check it in Results.`} />
       )}
@@ -39,4 +46,4 @@ export function LatestVisit({ visit }: { visit: Assessment }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingTop: space.sm } });
+const styles = StyleSheet.create({ card: { paddingTop: space.sm, paddingBottom: space.md } });

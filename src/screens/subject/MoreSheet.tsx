@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { subjectActivated } from '../../store/slices/activeSubject';
 import type { Subject } from '../../types/model/subject';
 import { toast } from '../../utils/toast';
+import { headerCode } from '../../utils/shortCode';
 
 interface Props {
   subject: Subject;
@@ -44,7 +45,7 @@ export function MoreSheet({ subject, canTrack, onExport, onClose }: Props): Reac
   }
 
   return (
-    <Sheet title={code} onClose={onClose}>
+    <Sheet title={headerCode(code)} onClose={onClose}>
       {canTrack && (
         <Row icon="record-circle-outline" title="Record a task" onPress={closeAnd(record)} />
       )}

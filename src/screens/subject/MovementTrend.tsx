@@ -1,5 +1,5 @@
-import { Fragment, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { TrendChart } from '../../components/charts/TrendChart';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -51,28 +51,36 @@ export function MovementTrend({ subject, visits, events }: Props): ReactNode {
       }
     >
       <Loaded query={allWanted ? all : recent}>
-        {results =>
-          movementCharts(results, expression, subject.affectedSide).map(
-            ({ title, omitted, ...chart }, order) => (
-              <Fragment key={title}>
-                <Text variant="label" colour="secondary" level={3}>
-                  {title}
+        {results => {
+          const charts = movementCharts(results, expression, subject.affectedSide);
+          const dates = datesOf(charts.flatMap(({ series }) => series));
+          return charts.map(({ title, omitted, ...chart }, order) => (
+            <View key={title} style={[styles.chart, order > 0 && styles.later]}>
+              <Text variant="label" colour="secondary" level={3}>
+                {title}
+              </Text>
+              <TrendChart
+                {...chart}
+                dates={dates}
+                hideNotes={order > 0}
+                label={`${name}: ${title}`}
+                events={eventMarks(events, dates)}
+              />
+              {omitted !== null && (
+                <Text variant="caption" colour="secondary">
+                  {omitted}
                 </Text>
-                <TrendChart
-                  {...chart}
-                  hideEventKey={order > 0}
-                  label={`${name}: ${title}`}
-                  events={eventMarks(events, datesOf(chart.series))}
-                />
-                {omitted !== null && (
+              )}
+              {order === 0 &&
+                results.some(each => each.expressions[expression].ratio === 'coupled') && (
                   <Text variant="caption" colour="secondary">
-                    {omitted}
+                    Where the two sides meet, do not read it as recovery: the tracker tends to
+                    report both alike for this movement.
                   </Text>
                 )}
-              </Fragment>
-            ),
-          )
-        }
+            </View>
+          ));
+        }}
       </Loaded>
       {partial && (
         <Button label={`Chart all ${visits.length} visits`} onPress={() => setAllWanted(true)} />
@@ -81,4 +89,8 @@ export function MovementTrend({ subject, visits, events }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingTop: space.xs } });
+const styles = StyleSheet.create({
+  card: { paddingTop: space.xs },
+  chart: { gap: space.xs },
+  later: { marginTop: space.sm },
+});

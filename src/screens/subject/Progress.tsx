@@ -5,10 +5,12 @@ import { Text } from '../../components/ui/Text';
 import { useCanTrack } from '../../hooks/useCanTrack';
 import { useHistoryQuery } from '../../store/queries/history';
 import type { Subject } from '../../types/model/subject';
+import { headerCode } from '../../utils/shortCode';
 import { DiaryLink } from './DiaryLink';
 import { EventList } from './EventList';
 import { GradingTrend } from './GradingTrend';
 import { LatestVisit } from './LatestVisit';
+import { ListSection } from './ListSection';
 import { MovementTrend } from './MovementTrend';
 import { ReviewButtons } from './ReviewButtons';
 import { UnfinishedVisit } from './UnfinishedVisit';
@@ -26,11 +28,6 @@ export function Progress({ subject }: { subject: Subject }): ReactNode {
         const latest = visits.at(-1);
         return (
           <>
-            {subject.conditionNote !== null && (
-              <Text variant="small" colour="secondary" numberOfLines={3}>
-                {subject.conditionNote}
-              </Text>
-            )}
             {canTrack && latest?.finishedAt === null && <UnfinishedVisit visit={latest} />}
             {gradings.length > 0 && <GradingTrend gradings={gradings} events={events} />}
             {latest && <LatestVisit visit={latest} />}
@@ -38,6 +35,16 @@ export function Progress({ subject }: { subject: Subject }): ReactNode {
               <ReviewButtons subject={subject} />
             ) : (
               <EmptyState icon="chart-timeline-variant" title="No visits yet" message={firstStep} />
+            )}
+            {headerCode(subject.code) !== subject.code && (
+              <ListSection title="Full code">
+                <Text variant="small">{subject.code}</Text>
+              </ListSection>
+            )}
+            {subject.conditionNote !== null && (
+              <ListSection title="Condition note">
+                <Text variant="small">{subject.conditionNote}</Text>
+              </ListSection>
             )}
             {visits.length > 1 && (
               <MovementTrend subject={subject} visits={visits} events={events} />

@@ -7,6 +7,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Tabs } from '../../components/ui/Tabs';
 import { AFFECTED_SIDE_PHRASES } from '../../domain/subject';
 import type { Subject } from '../../types/model/subject';
+import { headerCode } from '../../utils/shortCode';
 import { GradingList } from './GradingList';
 import { Progress } from './Progress';
 import { SubjectActions } from './SubjectActions';
@@ -24,7 +25,7 @@ export function SubjectProfile({ subject }: { subject: Subject }): ReactNode {
   return (
     <>
       <Screen
-        title={subject.code}
+        title={headerCode(subject.code)}
         subtitle={AFFECTED_SIDE_PHRASES[subject.affectedSide]}
         actions={
           <IconButton icon="pencil-outline" label="Edit subject" onPress={() => setEditing(true)} />
@@ -41,7 +42,8 @@ export function SubjectProfile({ subject }: { subject: Subject }): ReactNode {
         <SubjectSheet
           subject={subject}
           onClose={() => setEditing(false)}
-          onDeleted={navigation.goBack}
+          // A slow delete may end after the user has moved on to another screen.
+          onDeleted={() => navigation.isFocused() && navigation.goBack()}
         />
       )}
     </>
