@@ -29,7 +29,7 @@ test('9. a grading of 80, 10 and 5 shows 65, and can be edited and deleted @acce
   await expect(tally(app).getByText('65', { exact: true })).toBeVisible();
   await app.press('Save grading');
 
-  await app.press(/right side\. Composite 65/);
+  await app.press(/right side Composite 65/);
   await expect(option(app, 'Eye', 'wide')).toBeChecked();
   await option(app, 'Eye', 'normal').click();
   await app.press('Save grading');
@@ -70,7 +70,7 @@ test('scores outlast a replay, Close, a missing side and full storage @faults', 
   await app.tab('Subjects');
   await app.press(/^P-001/);
   await app.tab('Gradings');
-  await expect(app.button(/^29 Feb 2024 · left side\. Composite −15/)).toContainText('R-1 · é');
+  await expect(app.button(/^29 Feb 2024 · left side Composite −15/)).toContainText('R-1 · é');
   await app.press(/Composite −15/);
   await scoreSection(app, ['normal']);
   await app.press('Close', 'Discard', /Composite −15/, 'Close');

@@ -12,6 +12,7 @@ import {
   unscoredCount,
   type DraftScores,
 } from '../../domain/sunnybrook/scores';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 /** The running totals above the form's buttons, and the composite once every item is scored. */
 export function Tally({
@@ -25,14 +26,15 @@ export function Tally({
   const composite = whole && formatScore(totalsOf(whole).composite);
   const toScore = `${SECTION_KEYS.reduce((sum, section) => sum + unscoredCount(scores, section), 0)} to score`;
   const sum = describeSum(scores);
+  const outcome = composite ? `Composite ${composite}` : toScore;
+  useAnnouncement(outcome);
   return (
     <>
       <View style={[StyleSheet.absoluteFill, styles.panel]} />
       <View
         accessible
         role="status"
-        aria-live="polite"
-        aria-label={`${sum}. ${composite ? `Composite ${composite}` : toScore}`}
+        aria-label={`${sum}. ${outcome}`}
         style={[layout.row, styles.tally]}
       >
         <Text

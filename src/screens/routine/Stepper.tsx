@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/ui/IconButton';
 import { layout } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
 import type { Limits } from '../../domain/practice/routine';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface Props extends Limits {
   label: string;
@@ -14,6 +15,14 @@ interface Props extends Limits {
 
 /** Buttons, which are easier than a slider for an unsteady hand. */
 export function Stepper({ label, unit, value, min, max, step, onChange }: Props): ReactNode {
+  const [pressed, setPressed] = useState(false);
+  useAnnouncement(pressed ? `${value}${unit}` : null);
+
+  function change(by: number): void {
+    setPressed(true);
+    onChange(value + by);
+  }
+
   return (
     <View style={layout.spread}>
       <Text colour="secondary">{label}</Text>
@@ -22,9 +31,9 @@ export function Stepper({ label, unit, value, min, max, step, onChange }: Props)
           icon="minus"
           label={`${label}: less`}
           disabled={value <= min}
-          onPress={() => onChange(value - step)}
+          onPress={() => change(-step)}
         />
-        <Text variant="strong" tabular centred aria-live="polite" style={styles.value}>
+        <Text variant="strong" tabular centred role="status" style={styles.value}>
           {value}
           {unit}
         </Text>
@@ -32,7 +41,7 @@ export function Stepper({ label, unit, value, min, max, step, onChange }: Props)
           icon="plus"
           label={`${label}: more`}
           disabled={value >= max}
-          onPress={() => onChange(value + step)}
+          onPress={() => change(step)}
         />
       </View>
     </View>

@@ -21,12 +21,14 @@ function GradingRow({ grading }: { grading: Grading }): ReactNode {
   const remarks = [rater, note].filter(Boolean).join(' · ');
   return (
     <Press
-      aria-label={`${title}. Composite ${formatScore(composite)}. ${describeSum(grading)}`}
       onPress={() => navigation.navigate('Grading', { subjectId, gradingId: id })}
       style={[layout.card, layout.row, styles.row]}
     >
       <View style={[layout.fill, styles.words]}>
-        <Text variant="strong">{title}</Text>
+        <Text variant="label" colour="secondary">
+          {title}
+        </Text>
+        <Text variant="header" tabular>{`Composite ${formatScore(composite)}`}</Text>
         <Text variant="caption" colour="secondary">
           {describeSum(grading)}
         </Text>
@@ -36,9 +38,6 @@ function GradingRow({ grading }: { grading: Grading }): ReactNode {
           </Text>
         )}
       </View>
-      <Text variant="title" tabular>
-        {formatScore(composite)}
-      </Text>
       <Icon name="chevron-right" colour="secondary" />
     </Press>
   );
