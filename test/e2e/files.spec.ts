@@ -71,7 +71,7 @@ test('a study is imported, relabelled, exported, backed up and restored @study',
     await expect(card('timeless.csv')).toBeHidden();
 
     await app.pick(() => app.press('Choose other files'), older);
-    await expect(card('older.csv')).toContainText(`This take is already here: ${code}`);
+    await expect(card('older.csv')).toContainText(`This recording is already here: ${code}`);
     await app.press('Close');
   });
 

@@ -15,6 +15,7 @@ import type { StageInsets, StageLook } from '../../types/stage';
 import type { Cell } from '../../utils/cell';
 import { Badge } from '../ui/Badge';
 import { layout } from '../ui/layout';
+import { OnPicture } from '../ui/OnPicture';
 import { SideLabels } from './SideLabels';
 import { StageCover } from './StageCover';
 import { StageFailure } from './StageFailure';
@@ -98,15 +99,17 @@ export function MaskView(props: Props): ReactNode {
       </View>
       <SideLabels facing={facing} insets={insets} orbit={orbit} at={props.labelsAt} />
       {mirrorMode !== 'off' && (
-        <Badge
-          glass
-          icon="flip-horizontal"
-          accessible
-          role="status"
-          aria-label={`Mirror mode: ${MIRROR_MODE_NAMES[mirrorMode]}`}
-          label={MIRROR_MODE_NAMES[mirrorMode]}
-          style={[styles.badge, { top: insets.top + space.xs }]}
-        />
+        <OnPicture>
+          <Badge
+            glass
+            icon="flip-horizontal"
+            accessible
+            role="status"
+            aria-label={`Mirror mode: ${MIRROR_MODE_NAMES[mirrorMode]}`}
+            label={MIRROR_MODE_NAMES[mirrorMode]}
+            style={[styles.badge, { top: insets.top + space.xs }]}
+          />
+        </OnPicture>
       )}
     </View>
   );

@@ -87,7 +87,7 @@ export function Scrubber({ playback, children, caption }: Props): ReactNode {
         <Text variant="caption" colour="secondary" tabular>
           {clockText(shownMs)}
         </Text>
-        <Text variant="caption" colour="secondary" centred numberOfLines={1} style={layout.fill}>
+        <Text variant="caption" colour="secondary" centred numberOfLines={2} style={layout.fill}>
           {caption}
         </Text>
         <Text variant="caption" colour="secondary" tabular>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { palette, radius, size, space } from '../../config/theme';
 import { useActiveSubject } from '../../hooks/useActiveSubject';
 import { useAppDispatch } from '../../store/hooks';
@@ -15,6 +15,7 @@ export function ActiveSubjectPill({ wide }: { wide?: boolean }): ReactNode {
   const subject = useActiveSubject();
   const dispatch = useAppDispatch();
   const [choosing, setChoosing] = useState(false);
+  const roomy = useWindowDimensions().width >= 380;
   return (
     <>
       <Press
@@ -22,10 +23,11 @@ export function ActiveSubjectPill({ wide }: { wide?: boolean }): ReactNode {
         onPress={() => setChoosing(true)}
         style={[layout.row, wide ? [layout.card, styles.field] : styles.pill]}
       >
-        <Icon name="account" size={18} />
+        {(wide || roomy) && <Icon name="account" size={18} />}
         <Text
           variant={wide ? 'strong' : 'label'}
           numberOfLines={1}
+          ellipsizeMode="middle"
           style={wide ? layout.fill : layout.shrink}
         >
           {subject?.code ?? (wide ? 'Choose a subject' : 'Subject')}
@@ -48,9 +50,10 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: size.touch,
     gap: space.xs,
-    paddingHorizontal: space.md,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
     borderRadius: radius.pill,
     backgroundColor: palette.glass,
   },
-  field: { minHeight: size.field, paddingHorizontal: space.lg },
+  field: { minHeight: size.field, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

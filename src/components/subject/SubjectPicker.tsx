@@ -83,7 +83,7 @@ export function SubjectPicker({
                 <Row
                   title={item.code}
                   subtitle={AFFECTED_SIDE_PHRASES[item.affectedSide]}
-                  value={item.id === chosenId ? 'Chosen' : undefined}
+                  tag={item.id === chosenId ? 'Chosen' : undefined}
                   endIcon={item.id === chosenId ? 'check' : null}
                   onPress={() => choose(item)}
                 />

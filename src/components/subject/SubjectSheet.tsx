@@ -97,7 +97,7 @@ export function SubjectSheet({ subject, onClose, onSaved, onDeleted }: Props): R
         control={control}
         name="code"
         label="Code"
-        placeholder="A code rather than a name"
+        placeholder="A code, not a name"
         autoCapitalize="characters"
         autoCorrect={false}
         autoFocus={!subject}

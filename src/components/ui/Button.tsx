@@ -22,7 +22,12 @@ export function Button({ label, icon, kind = 'quiet', grow, style, ...rest }: Pr
       aria-label={label}
       haptic={kind === 'main'}
       {...rest}
-      style={[styles.button, fills[kind], { flexGrow: grow }, style]}
+      style={[
+        styles.button,
+        fills[kind],
+        grow !== undefined && [styles.inRow, { flexGrow: grow }],
+        style,
+      ]}
     >
       {kind === 'main' && (
         <Gradient colours={gradients.action} direction="right" style={StyleSheet.absoluteFill} />
@@ -60,6 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     overflow: 'hidden',
   },
+  inRow: { paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

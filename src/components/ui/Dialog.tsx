@@ -20,7 +20,7 @@ export function Dialog({ title, message, onClose, children }: Props): ReactNode 
         style={styles.dialog}
         contentContainerStyle={styles.content}
       >
-        <Text variant="heading" level={2} centred>
+        <Text variant="heading" level={2} centred maxFontSizeMultiplier={1.6}>
           {title}
         </Text>
         <Text colour="secondary" centred style={styles.message}>

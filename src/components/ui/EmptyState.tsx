@@ -18,7 +18,7 @@ export function EmptyState({ icon, title, message, children }: Props): ReactNode
       <View style={styles.disc}>
         <Icon name={icon} size={32} colour="accent" />
       </View>
-      <Text variant="header" centred>
+      <Text variant="header" centred maxFontSizeMultiplier={1.6}>
         {title}
       </Text>
       {message !== undefined && (

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { size } from '../../config/theme';
+import { size, space } from '../../config/theme';
+import { useShortScreen } from '../../hooks/useShortScreen';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
 import { Text } from './Text';
@@ -25,6 +26,7 @@ export function Header({
 }: HeaderProps): ReactNode {
   const navigation = useNavigation();
   const root = leading === 'root';
+  const cramped = useShortScreen() && glass;
   return (
     <View style={[layout.row, styles.header]}>
       {!root && (
@@ -35,13 +37,13 @@ export function Header({
           onPress={() => navigation.isFocused() && navigation.goBack()}
         />
       )}
-      <View style={layout.fill}>
+      <View style={root ? styles.rootTitle : layout.fill}>
         <Text
           variant={root ? 'title' : 'header'}
           level={1}
           centred={!root}
           numberOfLines={2}
-          maxFontSizeMultiplier={root ? 1.1 : 1.4}
+          maxFontSizeMultiplier={root || cramped ? 1.1 : 1.4}
         >
           {title}
         </Text>
@@ -50,19 +52,21 @@ export function Header({
             variant="caption"
             colour={glass ? 'text' : 'secondary'}
             centred
-            numberOfLines={2}
+            numberOfLines={cramped ? 1 : 2}
             maxFontSizeMultiplier={1.3}
           >
             {subtitle}
           </Text>
         )}
       </View>
-      <View style={[layout.row, styles.actions]}>{actions}</View>
+      <View style={[layout.row, styles.actions, root && layout.shrink]}>{actions}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60 },
+  header: { minHeight: 60, paddingVertical: space.xs },
+  // One word, which must not break: the actions give way instead.
+  rootTitle: { flexGrow: 1 },
   actions: { minWidth: size.touch, maxWidth: '58%', justifyContent: 'flex-end' },
 });

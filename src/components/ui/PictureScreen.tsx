@@ -5,6 +5,7 @@ import { gradients, palette, space } from '../../config/theme';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
 import { useServices } from '../../hooks/useServices';
 import { layout } from './layout';
+import { OnPicture } from './OnPicture';
 
 /** How much of a picture the controls cover. */
 export interface PictureInsets {
@@ -45,9 +46,13 @@ export function PictureScreen({ picture, top, middle, children }: Props): ReactN
             direction="down"
             style={[styles.fade, styles.topFade]}
           />
-          <View style={[layout.column, layout.seeThrough]}>{top}</View>
+          <View style={[layout.column, layout.seeThrough]}>
+            <OnPicture>{top}</OnPicture>
+          </View>
         </View>
-        <View style={[layout.column, layout.seeThrough, styles.middle]}>{middle}</View>
+        <View style={[layout.column, layout.seeThrough, styles.middle]}>
+          <OnPicture>{middle}</OnPicture>
+        </View>
         <View
           style={[layout.shrink, { paddingBottom }]}
           onLayout={event => setBottomHeight(event.nativeEvent.layout.height)}

@@ -38,7 +38,7 @@ export function Row({
         {icon && <Icon name={icon} />}
         <View style={layout.fill}>
           <View style={styles.titles}>
-            <Text variant="strong" numberOfLines={3} style={layout.shrink}>
+            <Text variant="strong" style={layout.shrink}>
               {title}
             </Text>
             {tag !== undefined && (

@@ -31,7 +31,13 @@ function Panel({ title, onClose, footer, scroll = true, children }: Props): Reac
         <View style={layout.column}>
           <View style={styles.handle} />
           <View style={layout.row}>
-            <Text variant="heading" level={2} numberOfLines={3} style={layout.fill}>
+            <Text
+              variant="heading"
+              level={2}
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.4}
+              style={layout.fill}
+            >
               {title}
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />

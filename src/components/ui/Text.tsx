@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { palette, typeScale, type Colour } from '../../config/theme';
+import { TextGrowth } from './OnPicture';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -24,7 +25,7 @@ export function Text({
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={useContext(TextGrowth)}
       {...rest}
       style={[
         variants[variant],

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { palette, radius, size, space, typeScale } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -13,6 +14,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
 }
 
 export function TextField({ label, error, search, ...rest }: Props): ReactNode {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {!search && (
@@ -23,7 +25,7 @@ export function TextField({ label, error, search, ...rest }: Props): ReactNode {
       <TextInput
         aria-label={label}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={search ? 1.6 : 2}
         placeholderTextColor={palette.secondary}
         selectionColor={palette.accent}
         {...(search && { placeholder: label, autoCorrect: false, enterKeyHint: 'search' })}

@@ -49,8 +49,8 @@ export function FileFacts({ preview, queue, filing }: Props): ReactNode {
             tone="warning"
             message={
               'name' in repeated
-                ? `This is the same take as ${repeated.name}.`
-                : `This take is already here: ${recordingSubtitle(repeated)}.`
+                ? `This is the same recording as ${repeated.name}.`
+                : `This recording is already here: ${recordingSubtitle(repeated)}.`
             }
           />
           <Toggle

@@ -56,7 +56,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
       {previews.length === 0 ? (
         <EmptyState
           icon="tray-arrow-down"
-          title="Bring in takes from other tools"
+          title="Bring in recordings"
           message="Mimetry reads its own CSV and JSON, Live Link Face, and any CSV with the same locations, such as MediaPipe’s. Each may last up to 10 minutes. You see a preview before anything is stored."
         />
       ) : (

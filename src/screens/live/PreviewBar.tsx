@@ -88,6 +88,11 @@ export function PreviewBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
+  card: {
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.lg,
+  },
   top: { justifyContent: 'space-between' },
 });

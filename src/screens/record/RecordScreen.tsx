@@ -8,6 +8,7 @@ import { TaskField } from '../../components/recording/TaskField';
 import { ActiveSubjectPill } from '../../components/subject/ActiveSubjectPill';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
+import { OnPicture } from '../../components/ui/OnPicture';
 import { PictureScreen } from '../../components/ui/PictureScreen';
 import { useActiveSubject } from '../../hooks/useActiveSubject';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -15,6 +16,7 @@ import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLiveFace } from '../../hooks/useLiveFace';
 import { useRecorder } from '../../hooks/useRecorder';
+import { useShortScreen } from '../../hooks/useShortScreen';
 import type { Recording } from '../../types/model/recording';
 import type { ScreenProps } from '../../types/navigation';
 import type { Question } from '../../utils/ask';
@@ -36,6 +38,7 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
   const [phase, setPhase] = useState<'setup' | 'countdown' | 'capture' | 'saving'>('setup');
   const recorder = useRecorder(finish);
   const allowLeaving = useLeaveGuard(phase === 'capture', DISCARD, recorder.discard);
+  const short = useShortScreen();
   const taskLabel = task.trim() || null;
   useAnnouncement(phase === 'capture' ? 'Recording' : null);
   useKeepAwake(phase !== 'setup');
@@ -85,7 +88,7 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
       }
     >
       {phase === 'setup' ? (
-        <>
+        <OnPicture when={short}>
           <ActiveSubjectPill wide />
           <TaskField value={task} onChange={setTask} />
           <CaptureGate recording canRetake subjectId={subject?.id ?? null}>
@@ -97,7 +100,7 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
               onPress={() => setPhase('countdown')}
             />
           </CaptureGate>
-        </>
+        </OnPicture>
       ) : (
         <ButtonRow>
           <Button

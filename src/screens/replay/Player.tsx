@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Sparkline } from '../../components/charts/Sparkline';
 import { MaskView } from '../../components/mask/MaskView';
 import { Transport } from '../../components/mask/Transport';
@@ -8,6 +7,7 @@ import { recordingSubtitle, recordingTitle } from '../../components/recording/de
 import { RecordingFacts } from '../../components/recording/RecordingFacts';
 import { Header } from '../../components/ui/Header';
 import { IconButton } from '../../components/ui/IconButton';
+import { OnPicture } from '../../components/ui/OnPicture';
 import { PictureScreen } from '../../components/ui/PictureScreen';
 import { siteForTask } from '../../domain/measures/sites';
 import { FRONT_VIEW } from '../../domain/orbit';
@@ -15,6 +15,7 @@ import { restingValues } from '../../domain/restingValues';
 import { takeFacts } from '../../domain/take';
 import { useMotionMs } from '../../hooks/useMotionMs';
 import { usePlayback, useTakeFeed } from '../../hooks/usePlayback';
+import { useShortScreen } from '../../hooks/useShortScreen';
 import type { OpenedTake } from '../../services/database/takes';
 import type { RootStackParamList } from '../../types/navigation';
 import { createCell } from '../../utils/cell';
@@ -28,7 +29,6 @@ import { ViewControls, type ViewOptions } from './ViewControls';
 
 type Props = OpenedTake & RootStackParamList['Replay'];
 
-const SHORT_SCREEN_POINTS = 640;
 const PLAIN_VIEW: ViewOptions = { headStill: false, heatMap: false, orbitButtons: false };
 
 export function Player({ recording, take, atMs, raw, fromGrading }: Props): ReactNode {
@@ -49,7 +49,7 @@ export function Player({ recording, take, atMs, raw, fromGrading }: Props): Reac
   );
 
   // A short screen leaves plain facts to the edit sheet, and gives their room to the face.
-  const roomy = useWindowDimensions().height >= SHORT_SCREEN_POINTS;
+  const short = useShortScreen();
   const uneventful =
     ['complete', 'imported'].includes(recording.status) && take.frameCount === recording.frameCount;
 
@@ -88,13 +88,17 @@ export function Player({ recording, take, atMs, raw, fromGrading }: Props): Reac
         </>
       }
     >
-      {options.heatMap && <HeatKey />}
-      {options.orbitButtons && <OrbitButtons orbit={orbit} />}
-      <Transport playback={playback} take={take} caption={<ChartKey site={site} />}>
-        <Sparkline take={take} indices={site.indices} />
-      </Transport>
-      {(roomy || !uneventful) && <RecordingFacts recording={recording} take={take} />}
-      <NextSteps recording={recording} offerGrading={!fromGrading} onEdit={playback.pause} />
+      <OnPicture>
+        {options.heatMap && <HeatKey />}
+        {options.orbitButtons && <OrbitButtons orbit={orbit} />}
+        <Transport playback={playback} take={take} caption={<ChartKey site={site} />}>
+          <Sparkline take={take} indices={site.indices} />
+        </Transport>
+      </OnPicture>
+      {!(short && uneventful) && <RecordingFacts recording={recording} take={take} />}
+      <OnPicture when={short}>
+        <NextSteps recording={recording} offerGrading={!fromGrading} onEdit={playback.pause} />
+      </OnPicture>
     </PictureScreen>
   );
 }

@@ -47,7 +47,7 @@ export async function readPicked(
   const { durationMs, frameCount } = takeFacts(step.value.take);
   // The last frame lasts as long as the others, and its time was rounded.
   if ((durationMs * frameCount) / Math.max(1, frameCount - 1) + 1 < MIN_DURATION_MS) {
-    throw new ReadError('The take is shorter than 1 second.').inFile(file.name);
+    throw new ReadError('The recording is shorter than 1 second.').inFile(file.name);
   }
   return step.value;
 }

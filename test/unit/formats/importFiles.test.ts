@@ -70,7 +70,7 @@ test('a take of over ten minutes is refused from its two ends', async () => {
   const long = candidate('long.csv', csvOf(scriptedTake(() => ({}), 601000, { rateHz: 5 })));
   const read = jest.spyOn(long.file, 'read');
   const [{ problem }] = await previewFiles(await memoryDatabase(), [long], unwatched);
-  expect(problem?.message).toMatch('long.csv: The take is longer than 10 minutes');
+  expect(problem?.message).toMatch('long.csv: The recording is longer than 10 minutes');
   expect(read).toHaveBeenCalledTimes(2);
 });
 

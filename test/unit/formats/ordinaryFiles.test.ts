@@ -125,7 +125,7 @@ test('past the limits, a file is refused without being read to its end', () => {
   const steps = readTakeInSteps(Buffer.from(withTimes('tMs', tMs => tMs * 600)), 'long.csv');
   const shares: number[] = [];
   expect(() => Array.from(steps, share => shares.push(share))).toThrow(
-    'long.csv, row 63: The take is longer than 10 minutes',
+    'long.csv, row 63: The recording is longer than 10 minutes',
   );
   expect(Math.max(...shares)).toBe(0);
 });

@@ -2,7 +2,7 @@ import { FRAME_SIZE, T_MS } from '../../frame';
 import { MAX_DURATION_MS } from '../../take';
 import { ReadError } from './reading';
 
-export const TOO_LONG = 'The take is longer than 10 minutes. Split it into shorter files.';
+export const TOO_LONG = 'The recording is longer than 10 minutes. Split it into shorter files.';
 
 /** More repeated times than this share means that the clock is too coarse to use. */
 const MAX_REPEATED_SHARE = 0.5;
@@ -31,7 +31,7 @@ export class Timeline {
     if (tMs < this.lastMs || tMs > MAX_DURATION_MS) {
       const reason =
         tMs < this.lastMs
-          ? 'The time goes backwards. A file holds one take, in order of time.'
+          ? 'The time goes backwards. A file holds one recording, in order of time.'
           : TOO_LONG;
       throw new ReadError(reason, { place: `${this.unit} ${position}` });
     }

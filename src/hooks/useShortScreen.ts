@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+
+const SHORT_SCREEN_POINTS = 640;
+
+/** Whether controls and a face have to compete for the height. */
+export function useShortScreen(): boolean {
+  return useWindowDimensions().height < SHORT_SCREEN_POINTS;
+}
