@@ -29,6 +29,10 @@ const WAYS_ON: Record<string, (app: AppDriver) => Promise<unknown>> = {
   async 'a paused assessment'(app) {
     await app.press('Start assessment', 'Pause');
   },
+  async Compare(app) {
+    await app.press('More actions', 'Compare');
+    await app.text('Choose two to compare').waitFor();
+  },
   async 'Replay and Analysis'(app) {
     await app.tab('Recordings');
     await app.press(/^No task/, 'Analysis');

@@ -78,10 +78,10 @@ test('the check is offered before the first practice, which does not wait for it
   await app.open({ face: 'sides-reversed', speed: SPEED });
   await app.press('Practise', /^My left/);
   await expect(app.button('Start')).toBeEnabled();
-  await app.press(/^Check left and right first/, 'Start the check');
+  await app.press('Check sides first', 'Start the check');
   await app.press('Correct the sides', 'Yes, my left');
   await expect(app.text('Left side affected')).toBeVisible();
-  await expect(app.button(/^Check left and right first/)).toBeHidden();
+  await expect(app.button('Check sides first')).toBeHidden();
   await app.press('Start');
   await expect(app.button('Pause')).toBeVisible();
 });

@@ -89,7 +89,7 @@ export function TrendChart({
             ? label
             : [`${label}.`, ...series.map(each => describeSeries(each, format))].join(' ')
         }
-        height={124}
+        height={116}
         x={x}
         y={y}
         xTicks={room => dateTicks(visitDates, eventDates, x, room)}

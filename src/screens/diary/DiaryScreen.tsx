@@ -48,8 +48,8 @@ export function DiaryScreen({ navigation, route }: ScreenProps<'Diary'>): ReactN
             ) : (
               <Card title="Your movements">
                 <Text colour="secondary">
-                  In each chart, the closer the two lines, the more evenly you moved. Higher is not
-                  better.
+                  In each chart, the closer left is to right, the more evenly you moved. Higher is
+                  not better.
                 </Text>
                 <Toggle
                   label="Hide numbers"

@@ -7,13 +7,13 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { AFFECTED_SIDE_PHRASES } from '../../domain/subject';
 import type { AffectedSide } from '../../types/model/subject';
-import { SideCheckRow } from './SideCheckRow';
+import { SideCheckButton } from './SideCheckButton';
 
 const POINTS: [IconName, title: string, text: string][] = [
   [
     'flower-tulip-outline',
     'Go gently',
-    'Slow, small movements are best. Never force your face, and please follow your therapist’s advice on which exercises to do.',
+    'Slow, small movements are best. Never force your face, and follow your therapist’s advice on which exercises to do.',
   ],
   [
     'phone-outline',
@@ -33,9 +33,13 @@ export function Advice({ affectedSide, onChangeSide, onStart }: Props): ReactNod
     <Screen
       title="Before you begin"
       leading="close"
-      footer={<Button kind="main" label="Start" onPress={onStart} />}
+      footer={
+        <>
+          <SideCheckButton />
+          <Button kind="main" label="Start" onPress={onStart} />
+        </>
+      }
     >
-      <SideCheckRow />
       {POINTS.map(([icon, title, text]) => (
         <Card key={icon} title={title} aside={<Icon name={icon} colour="accent" />}>
           <Text>{text}</Text>

@@ -13,7 +13,7 @@ import { subjectActivated } from '../../store/slices/activeSubject';
 import { practiceChanged } from '../../store/slices/practice';
 import { AFFECTED_SIDES, type AffectedSide, type Subject } from '../../types/model/subject';
 import { Advice } from './Advice';
-import { SideCheckRow } from './SideCheckRow';
+import { SideCheckButton } from './SideCheckButton';
 
 const ANSWERS: Record<AffectedSide, { title: string; subtitle?: string }> = {
   left: { title: 'My left', subtitle: 'The same side as my left hand' },
@@ -54,9 +54,8 @@ export function FirstTime({
     );
   }
   return (
-    <Screen title="Practice" leading="close">
-      {advised && <SideCheckRow />}
-      <Text variant="title" level={2}>
+    <Screen title="Practice" leading="close" footer={advised && <SideCheckButton />}>
+      <Text variant="title" level={2} maxFontSizeMultiplier={1.4}>
         Which side of your face is affected?
       </Text>
       <Text colour="secondary">

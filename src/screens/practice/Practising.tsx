@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { CaptureGate } from '../../components/capture/CaptureGate';
 import { FaceHint } from '../../components/capture/FaceHint';
 import { CueWords } from '../../components/guide/CueWords';
@@ -12,9 +13,11 @@ import type { Region } from '../../domain/locations';
 import { MIRRORING, MOVEMENT_NAMES, REGIONS_IN_USE } from '../../domain/practice/routine';
 import { useGuide } from '../../hooks/useGuide';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { OWN_CODE } from '../../services/practice/practiser';
 import { useAppSelector } from '../../store/hooks';
 import type { Exercise } from '../../types/model/practice';
 import type { Subject } from '../../types/model/subject';
+import { headerCode } from '../../utils/shortCode';
 import { Finished } from './Finished';
 import { RepetitionDots } from './RepetitionDots';
 import { RunningExercise } from './RunningExercise';
@@ -57,6 +60,7 @@ export function Practising({ subject, exercises, startAtOnce }: Props): ReactNod
             glass
             leading="close"
             title={exercise ? MOVEMENT_NAMES[exercise.expression] : 'Practice'}
+            subtitle={exercise || subject.code === OWN_CODE ? undefined : headerCode(subject.code)}
             actions={<VoiceButton />}
           />
           {exercise && (
@@ -78,9 +82,9 @@ export function Practising({ subject, exercises, startAtOnce }: Props): ReactNod
                 run={run}
               />
               <ButtonRow>
-                <Button label="Pause" grow={1} onPress={run.pause} />
+                <Button label="Pause" grow={1} style={styles.narrow} onPress={run.pause} />
                 <RepetitionDots counted={run.counted} total={exercise.repetitions} />
-                <Button label="Skip" grow={1} onPress={run.next} />
+                <Button label="Skip" grow={1} style={styles.narrow} onPress={run.next} />
               </ButtonRow>
             </>
           ) : (
@@ -99,3 +103,6 @@ export function Practising({ subject, exercises, startAtOnce }: Props): ReactNod
     </PictureScreen>
   );
 }
+
+// With large text, a second row of buttons would cover the mask.
+const styles = StyleSheet.create({ narrow: { paddingHorizontal: 0 } });

@@ -20,7 +20,12 @@ export function RepetitionDots({ counted, total }: { counted: number; total: num
 
 const styles = StyleSheet.create({
   counter: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
-  dots: { flexDirection: 'row', gap: space.xs },
+  dots: {
+    maxWidth: 5 * space.sm + 4 * space.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
+  },
   dot: {
     width: space.sm,
     height: space.sm,

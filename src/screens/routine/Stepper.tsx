@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/ui/IconButton';
 import { layout } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
+import { space } from '../../config/theme';
 import type { Limits } from '../../domain/practice/routine';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
@@ -50,5 +51,5 @@ export function Stepper({ label, unit, value, min, max, step, onChange }: Props)
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
-  value: { minWidth: 56 },
+  value: { minWidth: 56, paddingHorizontal: space.sm },
 });

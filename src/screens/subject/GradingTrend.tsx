@@ -76,6 +76,6 @@ export function GradingTrend({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 0, paddingBottom: space.md },
+  card: { gap: space.xs, paddingTop: 0, paddingBottom: space.md },
   label: { paddingVertical: space.sm },
 });
