@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { Database } from '../../src/services/database/database';
 
-export async function tableNames(db: Database) {
+async function tableNames(db: Database) {
   const rows = await db.select<{ name: string }>(
     "SELECT name FROM sqlite_master WHERE type = 'table'",
   );

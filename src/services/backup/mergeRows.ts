@@ -12,37 +12,26 @@ interface OwnCheck {
 
 /** A row made on this device takes the side check that the device has had since. */
 function withOwnCheck(row: SqlRow, { installId, sidesChecked }: OwnCheck): SqlRow {
-  return sidesChecked && row.installId === installId && row.sidesChecked === null
-    ? { ...row, sidesChecked: JSON.stringify(sidesChecked) }
+  const checked = JSON.stringify(sidesChecked);
+  return sidesChecked && row.installId === installId && row.sidesChecked !== checked
+    ? { ...row, sidesChecked: checked, sidesCheckedAt: Date.now() }
     : row;
 }
 
 /** Column names come from the database, never from the file. */
-async function addOrUpdate(
-  db: Database,
-  table: string,
-  rows: SqlRow[],
-  own: OwnCheck,
-): Promise<Statement[]> {
+async function addOrUpdate(db: Database, table: string, rows: SqlRow[]): Promise<Statement[]> {
   const described = await db.select<{ name: string }>('SELECT name FROM pragma_table_info(?)', [
     table,
   ]);
   const columns = described.map(({ name }) => name);
-  const newer = (column: string): string =>
-    `iif(excluded.updatedAt > updatedAt, excluded.${column}, ${column})`;
-  // A check made on either device holds, and the device that recorded has the last word.
-  const checked = `coalesce(iif(installId = ?, sidesChecked, NULL), ${newer('sidesChecked')},
-    sidesChecked, excluded.sidesChecked)`;
-  const checkedBy = columns.includes('sidesChecked') ? [own.installId ?? null] : [];
-  const merged = columns.map(
-    column => `${column} = ${column === 'sidesChecked' ? checked : newer(column)}`,
-  );
+  const merged = columns.map(column => {
+    // A side check and an edit may be made on different devices, and both must hold.
+    const time = column.startsWith('sidesChecked') ? 'sidesCheckedAt' : 'updatedAt';
+    return `${column} = iif(excluded.${time} > ifnull(${time}, 0), excluded.${column}, ${column})`;
+  });
   const sql = `INSERT INTO ${table} (${columns}) VALUES (${columns.map(() => '?')})
-    ON CONFLICT (id) DO UPDATE SET ${merged} WHERE excluded.updatedAt != updatedAt`;
-  return rows.map(row => ({
-    sql,
-    params: [...columns.map(column => row[column] ?? null), ...checkedBy],
-  }));
+    ON CONFLICT (id) DO UPDATE SET ${merged}`;
+  return rows.map(row => ({ sql, params: columns.map(column => row[column] ?? null) }));
 }
 
 /** Adds the rows that are missing, and updates those of which the backup has a newer version. */
@@ -59,7 +48,7 @@ export async function mergeRows(
       ...withOwnCheck(row, own),
       [owner]: mergedIds.get(String(row[owner])) ?? row[owner],
     }));
-    return addOrUpdate(db, table, rows, own);
+    return addOrUpdate(db, table, rows);
   });
   return [...(await Promise.all(tables)).flat(), ...unlinkAcrossSubjects()];
 }

@@ -124,4 +124,9 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     )`,
     `CREATE INDEX practicesBySubject ON practices (subjectId, startedAt)`,
   ],
+  // A later side check is dated apart from edits, so that a restore can keep the latest of each.
+  [
+    'ALTER TABLE recordings ADD COLUMN sidesCheckedAt INTEGER',
+    'ALTER TABLE practices ADD COLUMN sidesCheckedAt INTEGER',
+  ],
 ];

@@ -65,10 +65,7 @@ export async function recoverRecordings(db: Database): Promise<number> {
   return cutShort.length;
 }
 
-/**
- * Applies a side check to all that this installation recorded with the tracker that was checked.
- * A first check barely moves `updatedAt`, or a restore would let it wipe notes made elsewhere.
- */
+/** Applies a side check to all that this installation recorded with the tracker that was checked. */
 export function sideCheckStatements(
   installId: string,
   trackerId: string,
@@ -76,7 +73,7 @@ export function sideCheckStatements(
 ): Statement[] {
   const checked = JSON.stringify(mapping);
   return ['recordings', 'practices'].map(table => ({
-    sql: `UPDATE ${table} SET sidesChecked = ?, updatedAt = iif(sidesChecked IS NULL, updatedAt + 1, ?)
+    sql: `UPDATE ${table} SET sidesChecked = ?, sidesCheckedAt = max(?, ifnull(sidesCheckedAt, 0) + 1)
           WHERE installId = ? AND json_extract(tracker, '$.id') = ? AND sidesChecked IS NOT ?`,
     params: [checked, Date.now(), installId, trackerId, checked],
   }));

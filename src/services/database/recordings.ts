@@ -92,6 +92,7 @@ export async function listTaskLabels(db: Database): Promise<(string | null)[]> {
 }
 
 export async function countChangedSince(db: Database, time: number): Promise<number> {
-  const sql = 'SELECT count(*) AS count FROM recordings WHERE updatedAt > ?';
+  const sql =
+    'SELECT count(*) AS count FROM recordings WHERE max(updatedAt, ifnull(sidesCheckedAt, 0)) > ?';
   return (await db.select<{ count: number }>(sql, [time]))[0].count;
 }

@@ -64,7 +64,7 @@ test('newer work wins, whichever side has it, and a side check is never lost', a
   } = await setUp();
   const sidesChecked = { ...UNSWAPPED, pairs: true };
   await restore(clinic, bytes);
-  await home.write([recordings.update(id, { sidesChecked, updatedAt: updatedAt + 1 })]);
+  await home.write([recordings.update(id, { sidesChecked, sidesCheckedAt: updatedAt + 1 })]);
   await clinic.write([recordings.update(id, { notes: 'clinic', updatedAt: updatedAt + 2 })]);
   expect(await restore(clinic, await backUp(home))).toMatchObject({ subject: 0, recording: 0 });
   expect(await getRecording(clinic, id)).toMatchObject({ notes: 'clinic', sidesChecked });
@@ -105,11 +105,11 @@ describe('a side check made after a backup', () => {
     expect(await getRecording(home, id)).toMatchObject({ notes: 'clinic', sidesChecked: REVERSED });
   });
 
-  test('reaches the clinic without wiping its notes, when repeated too', async () => {
+  test('reaches the clinic without wiping its notes, when it overturns an earlier one too', async () => {
     const { home, clinic, id } = await recordedAtHome();
+    await checkSides(home, UNSWAPPED);
     await restore(clinic, await backUp(home));
-    await clinic.write([recordings.update(id, { notes: 'clinic', updatedAt: 2000 })]);
-    await checkSides(home, REVERSED);
+    await clinic.write([recordings.update(id, { notes: 'clinic', updatedAt: Date.now() + 9000 })]);
     await checkSides(home, REVERSED);
     await restore(clinic, await backUp(home));
     expect(await getRecording(clinic, id)).toMatchObject({

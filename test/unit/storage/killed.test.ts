@@ -1,11 +1,12 @@
 import { clearUnfinishedRestore } from '../../../src/services/backup/restoreFrames';
 import { openDatabase } from '../../../src/services/database/database';
+import { MIGRATIONS } from '../../../src/services/database/migrations';
 import { deleteRecordings, moveRecordings } from '../../../src/services/database/recordingEdits';
 import { deleteSubject } from '../../../src/services/database/subjects';
 import { saveTake } from '../../../src/services/database/takes';
 import { dyingDriver } from '../../standins/dyingDriver';
 import { addSubject, memoryDatabase, memoryDriver } from '../../standins/memoryDatabase';
-import { dump, tableNames } from '../../support/databaseChecks';
+import { dump } from '../../support/databaseChecks';
 import { backUp, restore } from './backups';
 import { addFullSubject, noisyTake } from './clinic';
 
@@ -59,13 +60,12 @@ test.each(Object.keys(WORK))(
   },
 );
 
-test('a migration killed at any write leaves nothing half made', async () => {
-  const driver = await memoryDriver();
-  const kills = await killEverywhere(driver, openDatabase, async () => {
-    expect(await driver.query('SELECT name FROM sqlite_master')).toEqual([]);
-  });
-  expect(kills).toBeGreaterThan(10);
-  expect(await tableNames(await openDatabase(driver))).toEqual(
-    await tableNames(await memoryDatabase()),
-  );
+test('a migration killed at any write is finished by the next launch', async () => {
+  const schemaOf = db => db.select('SELECT sql FROM sqlite_master');
+  const whole = await schemaOf(await memoryDatabase());
+  for (let writes = 0; writes < MIGRATIONS.flat().length + MIGRATIONS.length; writes++) {
+    const driver = await memoryDriver();
+    await expect(openDatabase(dyingDriver(driver, writes))).rejects.toThrow('killed');
+    expect(await schemaOf(await openDatabase(driver))).toEqual(whole);
+  }
 });

@@ -15,20 +15,24 @@ import { loadTake } from '../../../src/services/database/takes';
 import { memoryDatabase, memoryDriver } from '../../standins/memoryDatabase';
 import { restore } from './backups';
 
-/** Written by version 1.0.0. Never write them again: a new format gets a folder of its own. */
-const fixture = name => readFileSync(`test/fixtures/format-1/${name}`);
+/** The same clinic in each database format. Never write one again: a new format gets a folder. */
+const FORMATS = [1, 2];
+const fixture = (format, name) => readFileSync(`test/fixtures/format-${format}/${name}`);
 
 const OPENED = {
-  database: async () => openDatabase(await memoryDriver(gunzipSync(fixture('database.sqlite.gz')))),
-  async backup() {
+  database: async format =>
+    openDatabase(await memoryDriver(gunzipSync(fixture(format, 'database.sqlite.gz')))),
+  async backup(format) {
     const db = await memoryDatabase();
-    await restore(db, fixture('backup.mimetry'));
+    await restore(db, fixture(format, 'backup.mimetry'));
     return db;
   },
 };
 
-test.each(Object.keys(OPENED))('a %s of format 1 opens whole', async kind => {
-  const db = await OPENED[kind]();
+const CASES = FORMATS.flatMap(format => Object.keys(OPENED).map(kind => [kind, format]));
+
+test.each(CASES)('a %s of format %i opens whole', async (kind, format) => {
+  const db = await OPENED[kind](format);
   const [subject] = await listSubjects(db);
   expect(subject).toMatchObject({ code: 'Zoë-01', affectedSide: 'right', recordingCount: 1 });
 
