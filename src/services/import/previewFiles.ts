@@ -16,7 +16,7 @@ export interface Candidate {
   options: ReadOptions;
 }
 
-/** What a file holds, without its frames: they are read again when it is imported. */
+/** What a file holds, without its frames, so that many previews take little memory. */
 export interface Readable extends Candidate, Omit<Reading, 'take'>, TakeFacts {
   problem: null;
   tracker: TrackerProfile;

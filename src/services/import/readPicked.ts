@@ -32,12 +32,20 @@ async function bytesOf(file: PickedFile, options: ReadOptions, work: Work): Prom
   return bytes;
 }
 
+/** The last file read and no other, so that importing it need not repeat its preview's work. */
+let lastRead = new WeakMap<PickedFile, { options: ReadOptions; reading: Reading }>();
+
 /** Throws a `ReadError` unless the file can become a recording. */
 export async function readPicked(
   file: PickedFile,
   options: ReadOptions,
   work: Work,
 ): Promise<Reading> {
+  const held = lastRead.get(file);
+  if (held?.options === options) {
+    return held.reading;
+  }
+  lastRead = new WeakMap();
   const steps = readTakeInSteps(await bytesOf(file, options, work), file.name, options);
   let step = steps.next();
   while (!step.done) {
@@ -49,6 +57,7 @@ export async function readPicked(
   if ((durationMs * frameCount) / Math.max(1, frameCount - 1) + 1 < MIN_DURATION_MS) {
     throw new ReadError('The recording is shorter than 1 second.').inFile(file.name);
   }
+  lastRead.set(file, { options, reading: step.value });
   return step.value;
 }
 
