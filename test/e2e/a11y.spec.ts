@@ -6,8 +6,10 @@ import { FACE_SPEED } from './faceClock';
 const chart = (app: AppDriver, name: RegExp) => app.front.getByRole('img', { name }).first();
 
 test('a fresh install passes axe, with the camera refused @a11y', async ({ app, context }) => {
+  await app.open({ face: 'first-launch' });
+  await audit(app, app.button('Turn on the camera'));
   await app.open({ face: 'denied' });
-  await audit(app, 'Welcome');
+  await audit(app, 'Camera access is off');
   await auditOverlay(app, 'Choose a subject', 'Choose a subject');
   await app.press('About');
   await audit(app, 'Credits and licences');
@@ -78,6 +80,7 @@ test('recording, replay, analysis and import pass axe @a11y', async ({ app, page
     name: 'notes.csv',
     buffer: Buffer.from('not,a\nface,recording'),
   });
+  await page.getByRole('switch', { name: 'Import it again' }).click();
   await audit(app, page.getByRole('group', { name: 'notes.csv' }));
 });
 

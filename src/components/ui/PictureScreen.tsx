@@ -19,13 +19,21 @@ interface Props {
   top: ReactNode;
   /** Floats on the clear part of the picture, and never moves it. */
   middle?: ReactNode;
+  /** The controls scroll rather than leave less of the picture clear. */
+  minClearHeight?: number;
   /** The controls, on a dark fade. */
   children: ReactNode;
 }
 
 const FADE_HEIGHT = 72;
 
-export function PictureScreen({ picture, top, middle, children }: Props): ReactNode {
+export function PictureScreen({
+  picture,
+  top,
+  middle,
+  minClearHeight = 56,
+  children,
+}: Props): ReactNode {
   const { Gradient } = useServices();
   const paddingTop = useSafeAreaInsets().top;
   const paddingBottom = useBottomSpace();
@@ -50,7 +58,9 @@ export function PictureScreen({ picture, top, middle, children }: Props): ReactN
             <OnPicture>{top}</OnPicture>
           </View>
         </View>
-        <View style={[layout.column, layout.seeThrough, styles.middle]}>
+        <View
+          style={[layout.column, layout.seeThrough, styles.middle, { minHeight: minClearHeight }]}
+        >
           <OnPicture>{middle}</OnPicture>
         </View>
         <View
@@ -81,7 +91,6 @@ const styles = StyleSheet.create({
   middle: {
     flex: 1,
     zIndex: 1,
-    minHeight: 56,
     gap: space.sm,
     paddingVertical: space.sm,
     justifyContent: 'flex-end',

@@ -74,7 +74,7 @@ export function Select<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  face: { minHeight: size.touch },
+  face: { minHeight: size.touch, paddingVertical: space.xs },
   card: { minHeight: size.field, paddingHorizontal: space.lg, paddingVertical: space.sm },
   item: { color: palette.text, backgroundColor: palette.raised },
   unseen: { width: '100%', height: '100%', opacity: 0 },

@@ -21,5 +21,5 @@ export function describeUnmeasured(tracker: TrackerProfile): string {
   });
   const names = [...new Set(each)];
   const others = names.splice(MOST_NAMED).length;
-  return [...names, ...(others ? [`and ${others} more`] : [])].join(' · ') || 'Nothing is missing';
+  return [...names, ...(others ? [`and ${others} more`] : [])].join(' · ') || 'Nothing';
 }

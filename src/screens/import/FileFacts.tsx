@@ -72,7 +72,7 @@ export function FileFacts({ preview, queue, filing }: Props): ReactNode {
           value={`${own.subjectCode} · ${formatDateTime(own.startedAt)} · ${recordingTitle(own)}`}
         />
       )}
-      <Fact label="Not measured" value={describeUnmeasured(tracker)} />
+      <Fact label="Missing from the file" value={describeUnmeasured(tracker)} />
       <Fact label="Sides" value={describeSides(preview)} />
       {preview.remarks.map(remark => (
         <Remark key={remark} tone="info" message={remark} />

@@ -13,9 +13,9 @@ import { useAppDispatch } from '../../store/hooks';
 import { preferencesChanged } from '../../store/slices/preferences';
 
 const POINTS: [IconName, string][] = [
-  ['scale-balance', 'Measures how evenly a face moves'],
+  ['scale-balance', 'Measures how a face moves'],
   ['camera-off-outline', 'Keeps numbers, never a picture'],
-  ['cellphone-lock', 'Nothing leaves unless you share it'],
+  ['cellphone-lock', 'Shares nothing unless you do'],
 ];
 const welcomed = preferencesChanged({ welcomed: true });
 

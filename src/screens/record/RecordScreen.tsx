@@ -20,6 +20,7 @@ import { useShortScreen } from '../../hooks/useShortScreen';
 import type { Recording } from '../../types/model/recording';
 import type { ScreenProps } from '../../types/navigation';
 import type { Question } from '../../utils/ask';
+import { headerCode } from '../../utils/shortCode';
 import { Countdown } from './Countdown';
 import { StopButton } from './StopButton';
 
@@ -76,7 +77,12 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
             <ViewModeSwitch />
           </>
         ) : (
-          <Header glass leading="close" title={taskLabel ?? 'Recording'} subtitle={subject?.code} />
+          <Header
+            glass
+            leading="close"
+            title={taskLabel ?? 'Recording'}
+            subtitle={subject ? headerCode(subject.code) : undefined}
+          />
         )
       }
       middle={

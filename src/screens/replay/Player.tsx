@@ -19,6 +19,7 @@ import { useShortScreen } from '../../hooks/useShortScreen';
 import type { OpenedTake } from '../../services/database/takes';
 import type { RootStackParamList } from '../../types/navigation';
 import { createCell } from '../../utils/cell';
+import { shortCode } from '../../utils/shortCode';
 import { ChartKey } from './ChartKey';
 import { GapSign } from './GapSign';
 import { HeatKey } from './HeatKey';
@@ -29,6 +30,7 @@ import { ViewControls, type ViewOptions } from './ViewControls';
 
 type Props = OpenedTake & RootStackParamList['Replay'];
 
+const SMALLEST_FACE_POINTS = 168;
 const PLAIN_VIEW: ViewOptions = { headStill: false, heatMap: false, orbitButtons: false };
 
 export function Player({ recording, take, atMs, raw, fromGrading }: Props): ReactNode {
@@ -58,6 +60,7 @@ export function Player({ recording, take, atMs, raw, fromGrading }: Props): Reac
 
   return (
     <PictureScreen
+      minClearHeight={SMALLEST_FACE_POINTS}
       picture={insets => (
         <OrbitArea orbit={orbit}>
           <MaskView
@@ -75,7 +78,10 @@ export function Player({ recording, take, atMs, raw, fromGrading }: Props): Reac
         <Header
           glass
           title={recordingTitle(recording)}
-          subtitle={recordingSubtitle(recording)}
+          subtitle={recordingSubtitle({
+            ...recording,
+            subjectCode: shortCode(recording.subjectCode),
+          })}
           actions={
             <IconButton glass icon="drama-masks" label="Mask settings" onPress={openSettings} />
           }
@@ -94,8 +100,8 @@ export function Player({ recording, take, atMs, raw, fromGrading }: Props): Reac
         <Transport playback={playback} take={take} caption={<ChartKey site={site} />}>
           <Sparkline take={take} indices={site.indices} />
         </Transport>
+        {!(short && uneventful) && <RecordingFacts recording={recording} take={take} />}
       </OnPicture>
-      {!(short && uneventful) && <RecordingFacts recording={recording} take={take} />}
       <OnPicture when={short}>
         <NextSteps recording={recording} offerGrading={!fromGrading} onEdit={playback.pause} />
       </OnPicture>
