@@ -22,7 +22,7 @@ test('a new subject is assessed, graded, seen again, compared and reported @clin
   await app.open({ face: 'weak-left', speed: 25 });
   await app.addSubject('Zoë-1', 'Left');
   await assess(app);
-  await page.getByLabel('Date').fill(daysAgo(28));
+  await app.fill('Date', daysAgo(28));
   await scoreForm(app, ['narrow', 'more pronounced', 'corner pulled up/out'], '24333', '12213');
   await expect(app.button('Replay Snarl')).toBeVisible();
   await app.press('Save grading', 'Back');
@@ -56,7 +56,7 @@ test('events are added, edited and deleted, and so is their subject @clinic', as
   await app.open({ face: 'unsupported' });
   await app.addSubject();
   await app.press(/^P-001/, 'Add event');
-  await page.getByLabel('Date').fill('2024-02-29');
+  await app.fill('Date', '2024-02-29');
   await app.press('Save', 'Onset 29 Feb 2024');
   await app.choose('Other');
   await app.press('Save');

@@ -26,8 +26,9 @@ const WAYS_ON: Record<string, (app: AppDriver) => Promise<unknown>> = {
     await app.press('New grading');
     await option(app, 'Eye', 'wide').click();
   },
-  async 'a paused assessment'(app) {
-    await app.press('Start assessment', 'Pause');
+  async 'a running assessment'(app) {
+    await app.press('Start assessment', 'Skip');
+    await app.text(/^Forehead wrinkle · \d of 3/).waitFor();
   },
   async Compare(app) {
     await app.press('More actions', 'Compare');

@@ -53,7 +53,7 @@ test('scores outlast a replay, Close, a missing side and full storage @faults', 
   await app.press('Back', 'Close', 'Keep grading');
   await expect(option(app, 'Eye', 'narrow')).toBeChecked();
 
-  await page.getByLabel('Date').fill('2024-02-29');
+  await app.fill('Date', '2024-02-29');
   await scoreForm(app, ['wide', 'absent', 'corner drooped'], '11111', '33333');
   await app.fill('Rater', 'R-1');
   await app.fill('Note', 'é'.repeat(4000));

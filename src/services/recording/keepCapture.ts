@@ -2,12 +2,16 @@ import { ENDINGS } from '../../domain/endings';
 import { MIN_DURATION_MS } from '../../domain/take';
 import type { Recording } from '../../types/model/recording';
 import { ask } from '../../utils/ask';
-import { NOT_ENOUGH_SPACE, messageOf } from '../../utils/errors';
+import { NOT_ENOUGH_SPACE, OWNER_DELETED, messageOf } from '../../utils/errors';
 import { toast } from '../../utils/toast';
 import type { Capture, Ending } from './capture';
 
-function askToRetry(cause: unknown): Promise<boolean> {
+async function askToRetry(cause: unknown): Promise<boolean> {
   const problem = messageOf(cause);
+  if (problem === OWNER_DELETED) {
+    toast.warning(`The recording was not kept. ${problem}`);
+    return false;
+  }
   const full = problem === NOT_ENOUGH_SPACE;
   return ask({
     title: full ? problem : 'The recording is not saved yet',
