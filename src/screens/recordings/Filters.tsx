@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { recordingTitle } from '../../components/recording/describe';
 import { SubjectPicker } from '../../components/subject/SubjectPicker';
 import { Chip } from '../../components/ui/Chip';
@@ -38,6 +38,7 @@ export function Filters({ filter, onChange, onSelect }: Props): ReactNode {
   const { subjectId, taskLabel, from, to } = filter;
   const subject = useSubjectQuery(subjectId ?? skipToken).currentData;
   const [open, setOpen] = useState<Kind>();
+  const roomy = useWindowDimensions().width >= 380;
   const close = (): void => setOpen(undefined);
 
   function narrow(change: RecordingFilter): void {
@@ -56,7 +57,7 @@ export function Filters({ filter, onChange, onSelect }: Props): ReactNode {
       />
     ) : (
       <Chip
-        icon="chevron-down"
+        icon={roomy ? 'chevron-down' : undefined}
         label={kind}
         aria-label={`Filter by ${kind.toLowerCase()}`}
         onPress={() => setOpen(kind)}
