@@ -22,7 +22,7 @@ const MIN_PROMINENCE = 0.15;
 const REACH_MS = 600;
 /** At half depth. Anything shorter is a glitch, and anything longer a held closure. */
 const MIN_DURATION_MS = 35;
-const MAX_DURATION_MS = 500;
+const MAX_DURATION_MS = 650;
 /** Prominence over duration. A lid that sinks with a glance or a smile is slower than a blink. */
 const MIN_BRISKNESS_PER_S = 0.75;
 /** Peaks closer than this are one closure that faltered. */

@@ -31,10 +31,13 @@ const read = (name: string) =>
     }
   });
 
-  test.each(['short-take', 'neutral-old-header'])(
-    '%s has no blink: a held closure at most',
-    name => {
-      expect(findBlinks(read(name))).toEqual({ left: [], right: [] });
-    },
-  );
+  test.each([
+    ['short-take', 'one slow blink', 1],
+    ['neutral-old-header', 'none', 0],
+  ])('%s has %s', (name, _, count) => {
+    expect(Object.values(findBlinks(read(name))).map(blinks => blinks.length)).toEqual([
+      count,
+      count,
+    ]);
+  });
 });
