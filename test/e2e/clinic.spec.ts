@@ -49,10 +49,7 @@ test('a new subject is assessed, graded, seen again, compared and reported @clin
   expect([pdf.getPageCount(), pdf.getTitle()]).toEqual([1, 'Facial movement report: Zoë-1']);
 });
 
-test('events are added, edited and deleted, and so is their subject @clinic', async ({
-  app,
-  page,
-}) => {
+test('events are added, edited and deleted, and so is their subject @clinic', async ({ app }) => {
   await app.open({ face: 'unsupported' });
   await app.addSubject();
   await app.press(/^P-001/, 'Add event');

@@ -39,10 +39,7 @@ test('9. a grading of 80, 10 and 5 shows 65, and can be edited and deleted @acce
   await expect(app.text('No gradings yet')).toBeVisible();
 });
 
-test('scores outlast a replay, Close, a missing side and full storage @faults', async ({
-  app,
-  page,
-}) => {
+test('scores outlast a replay, Close, a missing side and full storage @faults', async ({ app }) => {
   await app.open({ face: 'steady', speed: 10 });
   await app.addSubject('P-001');
   await app.record();

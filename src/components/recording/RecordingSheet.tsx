@@ -6,9 +6,7 @@ import { useDatabase } from '../../hooks/useDatabase';
 import { useDeleteRecordings } from '../../hooks/useDeleteRecordings';
 import { labelRecordings } from '../../services/database/recordingEdits';
 import type { RecordingWithSubject } from '../../types/model/recording';
-import { askToDiscard } from '../../utils/ask';
-import { Button, ButtonRow } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
+import { FormSheet } from '../ui/FormSheet';
 import { Text } from '../ui/Text';
 import { FormField } from '../ui/TextField';
 import { recordingSubtitle } from './describe';
@@ -48,28 +46,13 @@ export function RecordingSheet({ recording, onClose, onDeleted }: Props): ReactN
   }
 
   return (
-    <Sheet
-      title="Edit recording"
-      onClose={async () => (await askToDiscard(isDirty)) && onClose()}
-      footer={
-        <ButtonRow>
-          <Button
-            icon="delete-outline"
-            label="Delete"
-            aria-label="Delete recording"
-            grow={1}
-            onPress={remove}
-          />
-          <Button kind="main" label="Save" grow={3} onPress={save} />
-        </ButtonRow>
-      }
-    >
+    <FormSheet noun="recording" changed={isDirty} onSave={save} onDelete={remove} onClose={onClose}>
       <Text variant="small" colour="secondary">
         {recordingSubtitle(recording)}
       </Text>
       <TaskField value={task.value} onChange={task.onChange} />
       <FormField control={control} name="notes" label="Notes" placeholder="Optional" multiline />
       <RecordingFacts recording={recording} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,11 +8,9 @@ import { CodeTakenError, saveSubject } from '../../services/database/subjects';
 import { useAppDispatch } from '../../store/hooks';
 import { subjectActivated } from '../../store/slices/activeSubject';
 import type { AffectedSide, Subject } from '../../types/model/subject';
-import { askToDiscard } from '../../utils/ask';
 import { toast } from '../../utils/toast';
-import { Button, ButtonRow } from '../ui/Button';
 import { ChipGroup, type Option } from '../ui/ChipGroup';
-import { Sheet } from '../ui/Sheet';
+import { FormSheet } from '../ui/FormSheet';
 import { FormField } from '../ui/TextField';
 
 interface Props {
@@ -75,23 +73,12 @@ export function SubjectSheet({ subject, onClose, onSaved, onDeleted }: Props): R
   }
 
   return (
-    <Sheet
-      title={subject ? 'Edit subject' : 'New subject'}
-      onClose={async () => (await askToDiscard(isDirty)) && onClose()}
-      footer={
-        <ButtonRow>
-          {subject && (
-            <Button
-              icon="delete-outline"
-              label="Delete"
-              aria-label="Delete subject"
-              grow={1}
-              onPress={remove}
-            />
-          )}
-          <Button kind="main" label="Save" grow={3} onPress={save} />
-        </ButtonRow>
-      }
+    <FormSheet
+      noun="subject"
+      changed={isDirty}
+      onSave={save}
+      onDelete={subject && remove}
+      onClose={onClose}
     >
       <FormField
         control={control}
@@ -116,6 +103,6 @@ export function SubjectSheet({ subject, onClose, onSaved, onDeleted }: Props): R
         placeholder="Optional"
         multiline
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,15 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { DateField } from '../../components/ui/DateField';
-import { Button, ButtonRow } from '../../components/ui/Button';
 import { ChipGroup } from '../../components/ui/ChipGroup';
-import { Sheet } from '../../components/ui/Sheet';
+import { FormSheet } from '../../components/ui/FormSheet';
 import { FormField } from '../../components/ui/TextField';
 import { EVENT_NAMES, eventForm, type EventDetails } from '../../domain/progress/events';
 import { useDatabase } from '../../hooks/useDatabase';
 import { deleteEvent, saveEvent } from '../../services/database/events';
 import { EVENT_KINDS } from '../../types/model/event';
-import { ask, askToDiscard, type Question } from '../../utils/ask';
+import { ask, type Question } from '../../utils/ask';
 import { toast } from '../../utils/toast';
 
 /** Without an id until it is saved. */
@@ -52,23 +51,12 @@ export function EventSheet({ event, onClose }: { event: EventDraft; onClose(): v
   }
 
   return (
-    <Sheet
-      title={event.id ? 'Edit event' : 'New event'}
-      onClose={async () => (await askToDiscard(isDirty)) && onClose()}
-      footer={
-        <ButtonRow>
-          {event.id !== undefined && (
-            <Button
-              icon="delete-outline"
-              label="Delete"
-              aria-label="Delete event"
-              grow={1}
-              onPress={remove}
-            />
-          )}
-          <Button kind="main" label="Save" grow={3} onPress={save} />
-        </ButtonRow>
-      }
+    <FormSheet
+      noun="event"
+      changed={isDirty}
+      onSave={save}
+      onDelete={event && remove}
+      onClose={onClose}
     >
       <ChipGroup
         label="What happened"
@@ -83,6 +71,6 @@ export function EventSheet({ event, onClose }: { event: EventDraft; onClose(): v
         label="Note"
         placeholder={kind.value === 'other' ? 'Say what happened' : 'Optional'}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
