@@ -25,7 +25,8 @@ interface Props {
   empty?: ReactElement;
 }
 
-const PAGE = 20;
+/** About a screenful, so that the first rows show at once. It doubles as the list is scrolled. */
+const PAGE = 9;
 /** Rows are reused when the filter changes, which is far quicker than making their gestures anew. */
 const byPlace = (_: unknown, index: number): string => String(index);
 
@@ -62,7 +63,8 @@ export function RecordingList({ filter, selection, onToggle, empty }: Props): Re
             data={recordings}
             ref={list}
             keyExtractor={byPlace}
-            initialNumToRender={8}
+            initialNumToRender={PAGE}
+            onEndReachedThreshold={2}
             onEndReached={() =>
               recordings.length === limit && setPaging({ filterKey, limit: 2 * limit })
             }

@@ -55,7 +55,7 @@ export function EventSheet({ event, onClose }: { event: EventDraft; onClose(): v
       noun="event"
       changed={isDirty}
       onSave={save}
-      onDelete={event && remove}
+      onDelete={event.id ? remove : undefined}
       onClose={onClose}
     >
       <ChipGroup
