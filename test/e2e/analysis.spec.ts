@@ -131,7 +131,6 @@ test('a real take’s winks are on the correct side of the chart', async ({ app 
   await expect(line(app, 'left')).not.toHaveAttribute('stroke-dasharray');
 
   await app.select('Location', 'Brow, raised');
-  await expect(measure(app, 'Movement balance')).toContainText(
-    'This tracker cannot tell the sides apart',
-  );
+  await expect(measure(app, 'Movement balance')).toContainText('Not given');
+  await expect(app.text('This tracker cannot tell the sides apart')).toBeVisible();
 });
