@@ -33,6 +33,10 @@ function browserServices(face: Required<Face>): Services {
 // As on a phone, tabs that are not in front leave the screen altogether.
 enableScreens();
 
+// react-native-web draws a list's next rows when the browser is idle, which a busy one never is.
+const whenIdle = window.requestIdleCallback;
+window.requestIdleCallback = work => whenIdle(work, { timeout: 50 });
+
 const app = createRoot(document.getElementById('app')!);
 const aside = Object.assign(document.createElement('aside'), { id: 'panel' });
 createRoot(document.documentElement.appendChild(aside)).render(<Panel />);

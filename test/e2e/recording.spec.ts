@@ -85,3 +85,16 @@ test('a recording stops by itself at ten minutes, with every frame', async ({ ap
   await expect(app.text('Stopped at the 10-minute limit')).toBeVisible();
   await expect(app.text('damaged')).toBeHidden();
 });
+
+test('a long list scrolls to its oldest recording', async ({ app, page }) => {
+  await app.open({ face: 'unsupported', subjects: 4 });
+  await app.panel('Load a large clinic');
+  await app.tab('Recordings');
+  await page.mouse.move(200, 400);
+  const seen = new Set<string>();
+  await expect(async () => {
+    (await app.button(/L-00\d ·/).allTextContents()).forEach(row => seen.add(row));
+    await page.mouse.wheel(0, 600);
+    expect(seen.size).toBe(80);
+  }).toPass({ intervals: [200], timeout: 60_000 });
+});

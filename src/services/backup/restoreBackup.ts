@@ -7,7 +7,7 @@ import type { PickedFile } from '../files/files';
 import { matchSubjects, type SamePersonQuestion } from './matchSubjects';
 import { mergeRows } from './mergeRows';
 import { firstRecordAt, readRecord } from './records';
-import { RESTORE_FINISHED, clearUnfinishedRestore, restoreFrames } from './restoreFrames';
+import { RESTORE_FINISHED, clearUnfinishedRestore, frameRestorer } from './restoreFrames';
 import type { BackupRows } from './tables';
 
 /** Either may throw, which calls the restore off. */
@@ -46,10 +46,12 @@ async function restore(
     questions.isSamePerson,
   );
 
+  const frames = frameRestorer(db);
   let damagedSeconds = 0;
   for (; record.entry.kind === 'frames'; record = await readOn()) {
-    damagedSeconds += await restoreFrames(db, record.entry, record.frames);
+    damagedSeconds += await frames.add(record.entry, record.frames);
   }
+  await frames.flush();
   if (damagedSeconds > 0) {
     await questions.acceptDamage(damagedSeconds);
   }
