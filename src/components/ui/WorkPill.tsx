@@ -35,6 +35,8 @@ const styles = StyleSheet.create({
     padding: space.sm,
     paddingLeft: space.lg,
     borderRadius: radius.dialog,
+    borderWidth: 1,
+    borderColor: palette.track,
     backgroundColor: palette.toast,
     boxShadow: floatingShadow,
   },

@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { layout } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
 import { space } from '../../config/theme';
+import { useBottomSpace } from '../../hooks/useBottomSpace';
 import { messageOf } from '../../utils/errors';
 
 interface Props {
@@ -15,10 +16,11 @@ interface Props {
 }
 
 export function Failure({ title, message, cause, children }: Props): ReactNode {
+  const paddingBottom = useBottomSpace();
   return (
-    <SafeAreaView style={layout.fill}>
-      <ScrollView contentContainerStyle={[layout.column, styles.content]}>
-        <Text variant="title" level={1}>
+    <SafeAreaView edges={['top']} style={layout.fill}>
+      <ScrollView contentContainerStyle={[layout.column, styles.content, { paddingBottom }]}>
+        <Text variant="title" level={1} maxFontSizeMultiplier={1.1}>
           Mimetry
         </Text>
         <EmptyState icon="alert-circle-outline" title={title} message={message}>
@@ -32,4 +34,4 @@ export function Failure({ title, message, cause, children }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, paddingVertical: space.lg } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingTop: space.lg } });
