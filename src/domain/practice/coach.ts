@@ -63,12 +63,14 @@ export function createCoach(
 
   function movesAlong(side: Side): boolean {
     const other = otherSide(side);
-    if (
-      affected ? side !== affected : moved[other].excursion < ALIKE_FROM * moved[side].excursion
-    ) {
+    const { excursion } = moved[side];
+    const isBetter = affected
+      ? side !== affected
+      : excursion >= LEAST_MOVEMENT && moved[other].excursion < ALIKE_FROM * excursion;
+    if (isBetter) {
       return false;
     }
-    const ratio = movementRatio(moved[side].excursion, moved[other].excursion, coupled);
+    const ratio = movementRatio(excursion, moved[other].excursion, coupled);
     for (let at = 0; at < watched.length; at++) {
       if (
         excessOf(watched[at][side].excursion, watched[at][other].excursion, ratio) > CUED_EXCESS
@@ -105,7 +107,10 @@ export function createCoach(
         ? lids[otherSide(affected)].excursion
         : Math.min(lids.left.excursion, lids.right.excursion);
       if (closing || lid < SHUT) {
-        now.alongMs = movesAlong('left') || movesAlong('right') ? now.alongMs + elapsedMs : 0;
+        // A squint or a pull on a face that is not making the movement goes along with nothing.
+        const moving = tryingCounts || larger >= LEAST_MOVEMENT;
+        const along = moving && (movesAlong('left') || movesAlong('right'));
+        now.alongMs = along ? now.alongMs + elapsedMs : 0;
       }
       now.hint ??=
         now.alongMs >= LASTING_MS ? 'synkinesis' : now.forcedMs >= 2 * LASTING_MS ? 'forced' : null;

@@ -2,13 +2,13 @@ import { createCueRunner } from '../../../src/domain/assessment/cueRunner';
 import { EXPRESSIONS, type Expression } from '../../../src/domain/expressions';
 import { TRACKED, newFrame } from '../../../src/domain/frame';
 import { SIDES } from '../../../src/domain/locations';
-import { createCoach, type Verdict } from '../../../src/domain/practice/coach';
+import { createCoach, type Hint, type Verdict } from '../../../src/domain/practice/coach';
 import { newExercise, stepOf } from '../../../src/domain/practice/routine';
 import type { AffectedSide } from '../../../src/types/model/subject';
 import { SCRIPTED, hold, writePose, type Pose } from '../../standins/faceScript';
 import { scriptedPerson, type Traits } from '../../standins/scriptedPerson';
 
-/** The verdict on each repetition of an exercise. */
+/** The verdict on each repetition of an exercise. The hint shown in each is added to `hints`. */
 function practise(
   expression: Expression,
   traits: Traits,
@@ -17,6 +17,7 @@ function practise(
     gently = true,
     rateHz = 60,
     targetPercent = 40,
+    hints = [] as (Hint | null)[],
     alter = (pose: Pose | null, _tMs: number) => pose,
   } = {},
 ) {
@@ -26,6 +27,7 @@ function practise(
   const coach = createCoach(exercise, affected, SCRIPTED);
   const frame = newFrame();
   const verdicts: Verdict[] = [];
+  let hint: Hint | null = null;
   for (let tMs = 0; verdicts.length < exercise.repetitions; tMs += 1000 / rateHz) {
     writePose(frame, alter(person.script(tMs), tMs));
     const began = runner.advance(tMs, frame[TRACKED] === 1) && runner.phase.kind;
@@ -34,8 +36,9 @@ function practise(
     } else if (began === 'relax') {
       person.relax(tMs);
       verdicts.push(coach.judge());
+      hints.push(hint);
     }
-    coach.see(frame, tMs, runner.phase.kind === 'move');
+    hint = coach.see(frame, tMs, runner.phase.kind === 'move');
   }
   return verdicts;
 }
@@ -87,6 +90,14 @@ test('a still face counts only when both sides are affected', () => {
   const still = { left: { strength: 0 }, right: { strength: 0 } };
   expect(practise('smile', still, 'left')).toEqual(thrice('unseen'));
   expect(practise('smile', still, 'both')).toEqual(thrice('gentle'));
+});
+
+test('a squint on a still face brings the cue only when both sides are affected', () => {
+  const traits = { left: { strength: 0, synkinesis: 0.25 }, right: { strength: 0 } };
+  const hints: (Hint | null)[] = [];
+  practise('smile', traits, 'left', { hints });
+  expect(hints).toEqual([null, null, null]);
+  expect(practise('smile', traits, 'both')).toEqual(thrice('synkinesis'));
 });
 
 test('blinks alone are not counted as closing the eyes', () => {
