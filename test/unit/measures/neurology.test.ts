@@ -49,6 +49,16 @@ describe.each([30, 60, 240])('at %d Hz', rateHz => {
     expect(left.map(each => each.peakMs)).toEqual([within(9000, 34), within(9280, 34)]);
   });
 
+  test('a brief closure of one eye alone is its blink, and a held wink is not', () => {
+    const script = (tMs: number) => ({
+      eyeBlinkLeft: 0.9 * (blink(tMs, 1000) + hold(tMs, 3000, 4200, 100)),
+    });
+    expect(findBlinks(scriptedTake(script, 6000, { rateHz }))).toMatchObject({
+      left: [{ peakMs: within(1000, 34) }],
+      right: [],
+    });
+  });
+
   test('an eye that barely closes is shallow, and the rate counts tracked time only', () => {
     const script = (tMs: number) => {
       const shut = blink(tMs % 2000, 1000);
