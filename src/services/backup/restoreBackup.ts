@@ -6,7 +6,7 @@ import { subjects } from '../database/subjects';
 import type { PickedFile } from '../files/files';
 import { matchSubjects, type SamePersonQuestion } from './matchSubjects';
 import { mergeRows } from './mergeRows';
-import { firstRecordAt, readRecord } from './records';
+import { recordReader } from './records';
 import { RESTORE_FINISHED, clearUnfinishedRestore, frameRestorer } from './restoreFrames';
 import type { BackupRows } from './tables';
 
@@ -30,10 +30,11 @@ async function restore(
   questions: RestoreQuestions,
 ): Promise<void> {
   const rows: BackupRows = {};
-  let record = await readRecord(file, await firstRecordAt(file));
+  const nextRecord = await recordReader(file);
+  let record = await nextRecord();
   async function readOn(): Promise<typeof record> {
     await work.step(record.end / file.sizeBytes);
-    return readRecord(file, record.end);
+    return nextRecord();
   }
 
   for (; record.entry.kind === 'rows'; record = await readOn()) {

@@ -1,5 +1,6 @@
 import type { Work } from '../../utils/work';
-import { isWhole, readChunks } from '../database/chunks';
+import { joinBytes } from '../database/bytes';
+import { inBatches, isWhole, readChunks, type Chunk } from '../database/chunks';
 import type { Database } from '../database/database';
 import { getRecording } from '../database/recordings';
 import type { SqlRow } from '../database/sqlDriver';
@@ -26,11 +27,7 @@ async function readRows(db: Database, subjectId?: string): Promise<Map<TableName
   return new Map(await Promise.all(reads));
 }
 
-async function framesRecord(db: Database, recordingId: string): Promise<Uint8Array> {
-  const whole = (await readChunks(db, recordingId)).filter(isWhole);
-  if (whole.length === 0 && !(await getRecording(db, recordingId))) {
-    throw new Error('A recording was deleted during the backup. Make the backup again.');
-  }
+function framesRecord(recordingId: string, whole: Chunk[]): Uint8Array[] {
   const chunks: FramesEntry['chunks'] = whole.map(chunk => [
     chunk.second,
     chunk.checksum,
@@ -38,8 +35,19 @@ async function framesRecord(db: Database, recordingId: string): Promise<Uint8Arr
   ]);
   return encodeRecord(
     { kind: 'frames', recordingId, chunks },
-    whole.map(chunk => chunk.frames),
+    whole.map(chunk => new Uint8Array(chunk.frames)),
   );
+}
+
+async function framesRecords(db: Database, batch: { id: string }[]): Promise<Uint8Array[]> {
+  const ids = batch.map(({ id }) => id);
+  const whole = (await readChunks(db, ids)).map(chunks => chunks.filter(isWhole));
+  for (const [at, id] of ids.entries()) {
+    if (whole[at].length === 0 && !(await getRecording(db, id))) {
+      throw new Error('A recording was deleted during the backup. Make the backup again.');
+    }
+  }
+  return ids.flatMap((id, at) => framesRecord(id, whole[at]));
 }
 
 /** Writes everything, or one subject. */
@@ -49,20 +57,19 @@ export async function writeBackup(
   work: Work,
   subjectId?: string,
 ): Promise<void> {
+  const append = (parts: Uint8Array[]): Promise<void> => file.append(joinBytes(parts));
   const tables = await readRows(db, subjectId);
   await file.append(SIGNATURE);
   for (const [table, rows] of tables) {
     for (let at = 0; at < rows.length; at += ROWS_A_RECORD) {
-      await file.append(
-        encodeRecord({ kind: 'rows', table, rows: rows.slice(at, at + ROWS_A_RECORD) }),
-      );
+      await append(encodeRecord({ kind: 'rows', table, rows: rows.slice(at, at + ROWS_A_RECORD) }));
       await work.step(0);
     }
   }
-  const recordings = tables.get('recordings') ?? [];
-  for (const [done, { id }] of recordings.entries()) {
-    await work.step(done / recordings.length);
-    await file.append(await framesRecord(db, String(id)));
+  const batches = inBatches(tables.get('recordings') as { id: string; frameCount: number }[]);
+  for (const [done, batch] of batches.entries()) {
+    await work.step(done / batches.length);
+    await append(await framesRecords(db, batch));
   }
-  await file.append(encodeRecord({ kind: 'end' }));
+  await append(encodeRecord({ kind: 'end' }));
 }

@@ -1,6 +1,8 @@
 import { FRAME_SIZE, T_MS } from '../../domain/frame';
+import { joinBytes } from './bytes';
 import type { Database } from './database';
 import type { Statement } from './sqlDriver';
+import { ID_LIST } from './table';
 
 /** The frames of one second of a recording. */
 export interface Chunk {
@@ -40,14 +42,8 @@ export function toChunks(data: Float32Array): Chunk[] {
 
 /** Damaged chunks are left out, so that their seconds are gaps. */
 export function fromChunks(chunks: Chunk[]): Float32Array {
-  const parts = chunks.filter(isWhole).map(chunk => new Float32Array(chunk.frames));
-  const data = new Float32Array(parts.reduce((length, part) => length + part.length, 0));
-  let at = 0;
-  for (const part of parts) {
-    data.set(part, at);
-    at += part.length;
-  }
-  return data;
+  const parts = chunks.filter(isWhole).map(chunk => new Uint8Array(chunk.frames));
+  return new Float32Array(joinBytes(parts).buffer);
 }
 
 export function chunkStatements(recordingId: string, chunks: Chunk[]): Statement[] {
@@ -57,19 +53,48 @@ export function chunkStatements(recordingId: string, chunks: Chunk[]): Statement
   }));
 }
 
-export async function readChunks(db: Database, recordingId: string): Promise<Chunk[]> {
-  const select = (columns: string, more = '', ...params: number[]): Promise<Chunk[]> =>
-    db.select(`SELECT ${columns} FROM chunks WHERE recordingId = ? ${more} ORDER BY second`, [
-      recordingId,
-      ...params,
-    ]);
-  const all = 'second, checksum, frames';
+type StoredChunk = Chunk & { recordingId: string };
+
+async function selectChunks(db: Database, recordingIds: string[]): Promise<StoredChunk[]> {
+  const select = <Row>(columns: string): Promise<Row[]> =>
+    db.select(
+      `SELECT ${columns} FROM chunks WHERE recordingId IN ${ID_LIST} ORDER BY recordingId, second`,
+      [JSON.stringify(recordingIds)],
+    );
   try {
-    return await select(all);
+    return await select('*');
   } catch {
     // One broken page fails the whole query, though it belongs to a single second.
-    const seconds = await select('second');
-    const each = seconds.map(({ second }) => select(all, 'AND second = ?', second).catch(() => []));
+    const each = (await select<{ rowid: number }>('rowid')).map(({ rowid }) =>
+      db.select<StoredChunk>('SELECT * FROM chunks WHERE rowid = ?', [rowid]).catch(() => []),
+    );
     return (await Promise.all(each)).flat();
   }
+}
+
+/** The chunks of each recording, in the order asked for. */
+export async function readChunks(db: Database, recordingIds: string[]): Promise<Chunk[][]> {
+  const byId = new Map(recordingIds.map((id): [string, Chunk[]] => [id, []]));
+  for (const chunk of await selectChunks(db, recordingIds)) {
+    byId.get(chunk.recordingId)?.push(chunk);
+  }
+  return recordingIds.map(id => byId.get(id)!);
+}
+
+/** A minute at 60 Hz, which is under a megabyte. */
+const FRAMES_A_BATCH = 3600;
+
+/** Puts short recordings together, to share a trip to the disk. A long one stands alone. */
+export function inBatches<Item extends { frameCount: number }>(recordings: Item[]): Item[][] {
+  const batches: Item[][] = [];
+  let frameCount = Infinity;
+  for (const recording of recordings) {
+    frameCount += recording.frameCount;
+    if (frameCount > FRAMES_A_BATCH) {
+      batches.push([]);
+      frameCount = recording.frameCount;
+    }
+    batches[batches.length - 1].push(recording);
+  }
+  return batches;
 }

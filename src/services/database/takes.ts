@@ -46,11 +46,19 @@ export async function saveTake(
   return recording;
 }
 
-/** The frames on their checked sides. There are fewer than the recording counts if any is damaged. */
+/** The frames on their checked sides. There are fewer than a recording counts if any is damaged. */
+export async function loadTakes(db: Database, batch: Recording[]): Promise<Take[]> {
+  const ids = batch.map(({ id }) => id);
+  const chunks = await readChunks(db, ids);
+  return batch.map((recording, at) => {
+    const data = fromChunks(chunks[at]);
+    swapSides(data, sideCorrection(recording));
+    return takeOf(data, recording.tracker);
+  });
+}
+
 export async function loadTake(db: Database, recording: Recording): Promise<Take> {
-  const data = fromChunks(await readChunks(db, recording.id));
-  swapSides(data, sideCorrection(recording));
-  return takeOf(data, recording.tracker);
+  return (await loadTakes(db, [recording]))[0];
 }
 
 /**

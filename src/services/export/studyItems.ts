@@ -1,18 +1,22 @@
 import type { ItemKind, StudyItems } from '../../domain/formats/study/table';
+import type { RecordingWithSubject } from '../../types/model/recording';
 import type { Subject } from '../../types/model/subject';
 import { loadAssessmentResults } from '../assessment/results';
 import { listAssessments } from '../database/assessments';
+import { inBatches } from '../database/chunks';
 import type { Database } from '../database/database';
 import { listEvents } from '../database/events';
 import { listGradings } from '../database/gradings';
 import { listRecordings } from '../database/recordings';
-import { loadTake } from '../database/takes';
+import { loadTakes } from '../database/takes';
 import { studySelection, type StudyScope } from './studyScope';
 
-/** Takes each item in turn, with the share of them done. */
-type Visit<Item> = (item: Item, share: number) => Promise<void>;
+/** Visits each item in turn, when `done` of `count` subjects or recordings are behind it. */
+type Walk<Item> = (
+  visit: (item: Item, done: number, count: number) => Promise<void>,
+) => Promise<void>;
 
-export type StudyWalks = { [Kind in ItemKind]: (visit: Visit<StudyItems[Kind]>) => Promise<void> };
+export type StudyWalks = { [Kind in ItemKind]: Walk<StudyItems[Kind]> };
 
 const RECORDINGS_A_PAGE = 100;
 
@@ -23,39 +27,45 @@ export async function studyWalks(db: Database, scope: StudyScope): Promise<Study
   function ofEachSubject<Part, Item>(
     list: (db: Database, subjectId: string) => Promise<Part[]>,
     itemOf: (subject: Subject, part: Part) => Promise<Item | null> | Item,
-  ): (visit: Visit<Item>) => Promise<void> {
+  ): Walk<Item> {
     return async visit => {
       for (const [done, subject] of subjects.entries()) {
         for (const part of await list(db, subject.id)) {
           const item = await itemOf(subject, part);
           if (item) {
-            await visit(item, done / subjects.length);
+            await visit(item, done, subjects.length);
           }
         }
       }
     };
   }
 
-  const eachRecording: StudyWalks['recording'] = async visit => {
-    for (let from = 0; from < recordingIds.length; from += RECORDINGS_A_PAGE) {
-      const ids = recordingIds.slice(from, from + RECORDINGS_A_PAGE);
-      const oldestFirst = (await listRecordings(db, { ids })).reverse();
-      for (const [at, recording] of oldestFirst.entries()) {
-        await visit({ recording }, (from + at) / recordingIds.length);
+  function ofEachRecording<Item>(
+    itemsOf: (batch: RecordingWithSubject[]) => Promise<Item[]> | Item[],
+  ): Walk<Item> {
+    return async visit => {
+      let done = 0;
+      for (let from = 0; from < recordingIds.length; from += RECORDINGS_A_PAGE) {
+        const ids = recordingIds.slice(from, from + RECORDINGS_A_PAGE);
+        const oldestFirst = (await listRecordings(db, { ids })).reverse();
+        for (const batch of inBatches(oldestFirst)) {
+          for (const item of await itemsOf(batch)) {
+            await visit(item, done++, recordingIds.length);
+          }
+        }
       }
-    }
-  };
+    };
+  }
 
   return {
     subject: ofEachSubject(
       async () => [null],
       subject => ({ subject }),
     ),
-    recording: eachRecording,
-    take: visit =>
-      eachRecording(async ({ recording }, share) =>
-        visit({ recording, take: await loadTake(db, recording) }, share),
-      ),
+    recording: ofEachRecording(batch => batch.map(recording => ({ recording }))),
+    take: ofEachRecording(async batch =>
+      (await loadTakes(db, batch)).map((take, at) => ({ recording: batch[at], take })),
+    ),
     assessment: ofEachSubject(listAssessments, async (subject, { id }) => {
       const assessment = assessmentIds.has(id) ? await loadAssessmentResults(db, id) : null;
       return assessment && { subject, assessment };

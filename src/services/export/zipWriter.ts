@@ -1,23 +1,35 @@
 import { Zip, ZipDeflate, strToU8 } from 'fflate';
 import type { OutgoingFile } from '../files/files';
 
-export type WriteText = (text: string) => Promise<void>;
+interface ZipEntry {
+  write(text: string): Promise<void>;
+  close(): Promise<void>;
+}
 
-interface ZipWriter {
-  add(path: string, fill: (write: WriteText) => Promise<void>): Promise<void>;
+export interface ZipWriter {
+  /** Starts a text file. While an earlier one is open, it waits in memory, compressed. */
+  open(path: string, start: string): ZipEntry;
   end(): Promise<void>;
 }
 
 const BATCH_CHARACTERS = 64 * 1024;
+/** Compression is most of the work for an interpreter, and more effort or memory saves little. */
+const DEFLATE = { level: 1, mem: 4 } as const;
 
-/** Streams text files into a zip, one after another, holding only a batch at a time. */
+/** Streams text files into a zip, a batch at a time. */
 export function zipWriter(file: OutgoingFile): ZipWriter {
   const packed: Uint8Array[] = [];
-  const zip = new Zip((error, bytes) => {
-    if (error) {
-      throw error;
-    }
-    packed.push(bytes);
+  const zip = new Zip();
+  const ended = new Promise<void>(resolve => {
+    zip.ondata = (error, bytes, isLast) => {
+      if (error) {
+        throw error;
+      }
+      packed.push(bytes);
+      if (isLast) {
+        resolve();
+      }
+    };
   });
 
   async function drain(): Promise<void> {
@@ -27,25 +39,29 @@ export function zipWriter(file: OutgoingFile): ZipWriter {
   }
 
   return {
-    async add(path, fill) {
-      // Compression is most of the work for an interpreter, and higher levels save little here.
-      const entry = new ZipDeflate(path, { level: 1 });
+    open(path, start) {
+      const entry = new ZipDeflate(path, DEFLATE);
       zip.add(entry);
-      let batch = '';
-      await fill(async text => {
-        batch += text;
-        if (batch.length >= BATCH_CHARACTERS) {
-          entry.push(strToU8(batch));
-          batch = '';
-          await drain();
-        }
-      });
-      entry.push(strToU8(batch), true);
-      await drain();
+      let batch = start;
+      function flush(isLast: boolean): Promise<void> {
+        entry.push(strToU8(batch), isLast);
+        batch = '';
+        return drain();
+      }
+      return {
+        async write(text) {
+          batch += text;
+          if (batch.length >= BATCH_CHARACTERS) {
+            await flush(false);
+          }
+        },
+        close: () => flush(true),
+      };
     },
-    end() {
+    async end() {
       zip.end();
-      return drain();
+      await ended;
+      await drain();
     },
   };
 }

@@ -1,10 +1,11 @@
-import { unzipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 import type { Field } from '../../../src/domain/formats/write/columns';
 import type { Database } from '../../../src/services/database/database';
 import { saveGrading } from '../../../src/services/database/gradings';
 import { saveTake } from '../../../src/services/database/takes';
 import { MAX_STUDY_FRAMES, exportStudy } from '../../../src/services/export/exportStudy';
 import { studySize } from '../../../src/services/export/studyScope';
+import { zipWriter } from '../../../src/services/export/zipWriter';
 import type { Recording } from '../../../src/types/model/recording';
 import { scriptedTake } from '../../standins/faceScript';
 import { addSubject, memoryDatabase } from '../../standins/memoryDatabase';
@@ -176,4 +177,23 @@ test('a cancelled export, or one too large for a zip, leaves no file', async () 
     'Too many frames',
   );
   expect(files.cache.size).toBe(0);
+});
+
+test('long files that are written side by side come out of the zip whole', async () => {
+  const files = memoryFiles();
+  const zip = zipWriter(await files.create('a.zip'));
+  const paths = ['a', 'b', 'ë'];
+  const lines = Array.from({ length: 300 }, (_, at) => `${at},`.repeat(200));
+  const entries = paths.map(path => zip.open(path, path));
+  for (const line of lines) {
+    for (const [at, entry] of entries.entries()) {
+      await entry.write(line + paths[at]);
+    }
+  }
+  for (const entry of entries) {
+    await entry.close();
+  }
+  await zip.end();
+  const texts = Object.values(unzipSync(files.bytesOf('a.zip'))).map(bytes => strFromU8(bytes));
+  expect(texts).toEqual(paths.map(path => path + lines.join(path) + path));
 });

@@ -1,7 +1,7 @@
 import { ASSESSMENTS, REST, SYNKINESIS } from './assessmentTables';
 import { EYES, FRAMES, LOCATION_SUMMARIES, RECORDINGS, REPETITIONS } from './recordingTables';
 import { EVENTS, GRADINGS, GRADING_ITEMS, SUBJECTS } from './subjectTables';
-import type { StudyTable } from './table';
+import type { StudyPass, StudyTable } from './table';
 
 export interface StudyOptions {
   frames: boolean;
@@ -9,20 +9,19 @@ export interface StudyOptions {
   personal: boolean;
 }
 
-export function studyTables({ frames }: StudyOptions): StudyTable[] {
+/**
+ * The tables in order, grouped by the reading of the database that fills them. All but the first of
+ * a group wait in memory, so they must be small.
+ */
+export function studyPasses({ frames }: StudyOptions): StudyPass[] {
   return [
-    SUBJECTS,
-    RECORDINGS,
-    LOCATION_SUMMARIES,
-    EYES,
-    REPETITIONS,
-    ASSESSMENTS,
-    SYNKINESIS,
-    REST,
-    GRADINGS,
-    GRADING_ITEMS,
-    EVENTS,
-    ...(frames ? [FRAMES] : []),
+    [SUBJECTS],
+    [RECORDINGS],
+    [LOCATION_SUMMARIES, EYES, REPETITIONS],
+    [ASSESSMENTS, SYNKINESIS, REST],
+    [GRADINGS, GRADING_ITEMS],
+    [EVENTS],
+    ...(frames ? [[FRAMES]] : []),
   ];
 }
 
@@ -69,7 +68,9 @@ export function dataPackage(options: StudyOptions, appVersion: string, created: 
       'Left and right are the subject’s own. An empty cell is a measure that could not be taken. ' +
       'Text that starts with =, +, - or @ has an apostrophe before it, so that no spreadsheet runs it.',
     created: created.toISOString(),
-    resources: studyTables(options).map(table => resourceOf(table, options)),
+    resources: studyPasses(options)
+      .flat()
+      .map(table => resourceOf(table, options)),
   };
   return `${JSON.stringify(descriptor, null, 2)}\n`;
 }

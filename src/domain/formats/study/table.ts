@@ -31,6 +31,9 @@ export interface StudyTable<Kind extends ItemKind = ItemKind> extends About<Kind
   lines(item: StudyItems[Kind], withPersonal: boolean): Iterable<Piece>;
 }
 
+/** Tables that are made from the same kind of item. */
+export type StudyPass = { [Kind in ItemKind]: StudyTable<Kind>[] }[ItemKind];
+
 export function studyTable<Kind extends ItemKind, Row>(
   about: About<Kind>,
   rowsOf: (item: StudyItems[Kind]) => Row[],

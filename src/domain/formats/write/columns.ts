@@ -22,12 +22,20 @@ export interface Column<Row> {
 
 /** Papa's own pattern misses a formula that is followed by a line break. */
 const FORMULA = /^\s*[=+\-@]|^[\t\r]/;
+/** A key, an id or a date, which is nearly all of a study's text. */
+const PLAIN = /^\w[\w:-]*$/;
 
 export const SCALE = '0 to 1';
 
-/** Whole lines. Text that a spreadsheet would run gains an apostrophe; numbers never do. */
+/** Text that a spreadsheet would run gains an apostrophe; numbers never do. */
+function escaped(cell: Cell): Cell {
+  return typeof cell === 'string' && !PLAIN.test(cell)
+    ? Papa.unparse([[cell]], { escapeFormulae: FORMULA })
+    : cell;
+}
+
 export function csvLines(rows: Cell[][]): string {
-  return rows.length ? `${Papa.unparse(rows, { newline: '\n', escapeFormulae: FORMULA })}\n` : '';
+  return rows.map(cells => `${cells.map(escaped).join(',')}\n`).join('');
 }
 
 export function headerLine(fields: Field[]): string {
