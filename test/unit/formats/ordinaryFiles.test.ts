@@ -1,9 +1,14 @@
 import type { ReadOptions } from '../../../src/domain/formats/read/options';
-import { checkFileSize, readTake, readTakeInSteps } from '../../../src/domain/formats/readTake';
+import {
+  checkFileEnds,
+  checkFileSize,
+  readTake,
+  readTakeInSteps,
+} from '../../../src/domain/formats/readTake';
 import { FRAME_SIZE } from '../../../src/domain/frame';
 import { timeAt } from '../../../src/domain/take';
 import { scriptedTake } from '../../standins/faceScript';
-import { csvOf, patchyFace } from '../../support/takeFiles';
+import { csvOf, liveLinkCsv, patchyFace } from '../../support/takeFiles';
 
 // Long enough to be parsed in several chunks.
 const clean = csvOf(scriptedTake(patchyFace(1), 6000));
@@ -38,6 +43,7 @@ test.each<[string, () => string]>([
   ['a header in capitals', () => clean.toUpperCase()],
   ['a header in snake case', () => clean.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`)],
   ['reordered columns', () => withRows(cells => cells.reverse())],
+  ['Unicode minus signs', () => clean.replace(/-/g, '−').replace(/,0\.0(\d{3})/g, ',$1E−4')],
   ['spaces after commas', () => clean.replace(/,/g, ', ')],
   ['an extra column of text', () => withRows(cells => ['"Zoë, ""B""\nagain"', ...cells])],
   ['empty rows', () => clean.replace(/\n/g, '\n\n,,,\n')],
@@ -74,6 +80,46 @@ test.each([8, 100, 400])(
   },
 );
 
+const withUnits = (csv: string, units: string) => csv.replace('\n', `\n${units}\n`);
+const ownUnits = (time: string, value: string, angle: string) =>
+  `,${time},,${Array(52).fill(value)},${Array(7).fill(angle)}`;
+const summary = (start: string, value: number) => `${start},${Array(60).fill(value)}\n`;
+
+test.each([ownUnits('ms', '0-1', '°'), ownUnits('(ms)', '', ''), ownUnits('-', '-', '-')])(
+  'units row %# is left out, with a remark',
+  units => {
+    const { take, remarks } = read(withUnits(clean, units));
+    expect(bytesOf(take.data) === bytesOf(expected.data)).toBe(true);
+    expect(remarks).toEqual([
+      'Row 2 holds no numbers, so it was read as units and not as a frame.',
+    ]);
+  },
+);
+
+test('summary rows at the end are left out, with a remark each', () => {
+  const rows = [summary('Total,1077000', 99), summary('Average:,', 0.2), summary(',MAX', 0.9)];
+  const { take, remarks } = read(`${clean}\n${rows.join('')}`);
+  expect(bytesOf(take.data) === bytesOf(expected.data)).toBe(true);
+  expect(remarks).toEqual([
+    'Row 363, “Total”, is a summary and was left out.',
+    'Row 364, “Average:”, is a summary and was left out.',
+    'Row 365, “MAX”, is a summary and was left out.',
+  ]);
+});
+
+test('an average is not taken for a frame in a file without times', () => {
+  const csv = ',jawOpen,mouthClose\n0,0.2,0\n1,0.4,0\nmean,0.3,0\n';
+  expect(read(csv, { rateHz: 30 }).take.frameCount).toBe(2);
+});
+
+test.each([
+  ['labelled “max”', 'effort,tMs,jawOpen,mouthClose\n50,0,0.4,0\nmax,17,0.9,0\n'],
+  ['labelled “max”, with no times', 'effort,jawOpen,mouthClose\n50,0.4,0\nmax,0.9,0\n'],
+  ['with only a label, under the header', 'task,jawOpen,mouthClose\nrest,,\nrest,0.1,0\n'],
+])('a frame %s is kept', (_, csv) => {
+  expect(read(csv, { rateHz: 60 }).take.frameCount).toBe(2);
+});
+
 test('a row that repeats a time is left out, with a remark', () => {
   const { take, remarks } = read(clean.replace(/^5,.*\n/m, '$&$&'));
   expect(take.frameCount).toBe(expected.frameCount);
@@ -98,6 +144,19 @@ test.each<[string, () => string]>([
   ],
   ['take.csv, row 350: A quotation mark is not closed', () => withCell(350, 3, '"0.5')],
   ['take.csv, row 1: Two columns are named jawOpen', () => withCell(1, 3, 'JawOpen')],
+  ['take.csv, row 9: “Total” is a summary, but other rows follow', () => withCell(9, 0, 'Total')],
+  [
+    'take.csv: The time column’s title says milliseconds, but its unit says seconds',
+    () => withUnits(clean, ownUnits('s', '', 'deg')),
+  ],
+  [
+    'take.csv, row 2: eyeLeftPitch is in radians, but this kind of file must hold degrees',
+    () => withUnits(clean, ownUnits('ms', '', 'rad')),
+  ],
+  [
+    'take.csv, row 2: HeadYaw is in degrees, but this kind of file must hold radians',
+    () => withUnits(liveLinkCsv('newer', ['1:00:00:00.000']), `${','.repeat(54)}°`),
+  ],
   ['take.csv: The file holds no frames', () => clean.split('\n')[0]],
   ['take.csv: No row names the locations', () => 'a,b\n1,2\n'],
   ['take.csv: The file is empty', () => ''],
@@ -116,6 +175,16 @@ test('times that fit no unit ask for it, and then use it', () => {
   const slow = withTimes('time', tMs => Math.round(tMs * 0.06));
   expect(() => read(slow)).toThrow(expect.objectContaining({ question: 'timeUnit' }));
   expect(timeAt(read(slow, { timeUnit: 's' }).take, 100)).toBe(100000);
+  expect(timeAt(read(withUnits(slow, 's')).take, 100)).toBe(100000);
+});
+
+test('a total row neither hides nor fakes a length over the limit', () => {
+  function check(csv: string) {
+    const bytes = Buffer.from(csv + summary('Total,1077000', 1));
+    checkFileEnds(bytes.subarray(0, 4000), bytes.subarray(-4000), 'take.csv', {});
+  }
+  expect(() => check(clean)).not.toThrow();
+  expect(() => check(withCell(361, 1, '600001'))).toThrow('longer than 10 minutes');
 });
 
 test('past the limits, a file is refused without being read to its end', () => {

@@ -1,4 +1,4 @@
-import type { CsvHeader } from './csvHeader';
+import { bare, type CsvHeader } from './csvHeader';
 import { numberIn } from './csvText';
 import { TIME_UNITS, TIME_UNIT_KEYS, type ReadOptions, type TimeUnit } from './options';
 import { ReadError } from './reading';
@@ -23,7 +23,7 @@ const NAMES_UNIT: Record<TimeUnit, RegExp> = {
   ns: new RegExp(`^${TIME}(in)?(ns|nsec|nanos|nanoseconds)$`),
 };
 const NAMES_TIME = new RegExp(`^${TIME}s?$`);
-const NAMES_FRAME = /^frame(index|idx|number|no|id)?$/;
+export const NAMES_FRAME = /^frame(index|idx|number|no|id)?$/;
 
 /** `H:MM:SS:FF.sss`, or a time of day with or without its date. */
 const TIME_OF_DAY =
@@ -34,6 +34,16 @@ const THOUSANDS = /^[1-9]\d{0,2}\W+\d{3}$/;
 const TIMECODE_BASE = 60;
 /** Face trackers run at 4 to 330 Hz. Units differ a thousandfold, so at most one of them fits. */
 const LIKELY_STEP_MS = { least: 3, most: 250 };
+
+/** The unit that a cell such as "ms" or "(seconds)" names. */
+export function timeUnitIn(cell = ''): TimeUnit | undefined {
+  const name = bare(cell);
+  return TIME_UNIT_KEYS.find(unit => name === unit || NAMES_UNIT[unit].test(`time${name}`));
+}
+
+export function isTimeOrNumber(cell: string): boolean {
+  return TIME_OF_DAY.test(cell) || !Number.isNaN(numberIn(cell));
+}
 
 function timeOfDayMs(cell: string): number {
   const parts = TIME_OF_DAY.exec(cell);
@@ -69,11 +79,23 @@ function onlyLikelyUnit(cells: string[]): TimeUnit | undefined {
   });
 }
 
-function ownClock(names: string[], sample: string[][], timeUnit?: TimeUnit): Clock | undefined {
-  for (const [unit, pattern] of Object.entries(NAMES_UNIT)) {
+function ownClock(
+  names: string[],
+  units: string[],
+  sample: string[][],
+  timeUnit?: TimeUnit,
+): Clock | undefined {
+  for (const [key, pattern] of Object.entries(NAMES_UNIT)) {
     const at = names.findIndex(name => pattern.test(name));
     if (at >= 0) {
-      return scaled(at, TIME_UNITS[unit as TimeUnit].ms);
+      const titled = TIME_UNITS[key as TimeUnit];
+      const stated = timeUnitIn(units[at]);
+      if (stated && stated !== key) {
+        throw new ReadError(
+          `The time column’s title says ${titled.name}, but its unit says ${TIME_UNITS[stated].name}. Correct one of them.`,
+        );
+      }
+      return scaled(at, titled.ms);
     }
   }
   for (const [at, name] of names.entries()) {
@@ -82,7 +104,7 @@ function ownClock(names: string[], sample: string[][], timeUnit?: TimeUnit): Clo
       if (cells.some(cell => TIME_OF_DAY.test(cell))) {
         return { at, msOf: timeOfDayMs, daily: true };
       }
-      const unit = timeUnit ?? onlyLikelyUnit(cells);
+      const unit = timeUnit ?? timeUnitIn(units[at]) ?? onlyLikelyUnit(cells);
       if (unit) {
         return scaled(at, TIME_UNITS[unit].ms, `Times were read as ${TIME_UNITS[unit].name}.`);
       }
@@ -91,13 +113,14 @@ function ownClock(names: string[], sample: string[][], timeUnit?: TimeUnit): Clo
   return undefined;
 }
 
-/** The file's own times where they are clear from the header and the first rows. */
+/** The file's own times where they are clear from the header, its units and the first rows. */
 export function clockOf(
   { names, row }: CsvHeader,
+  units: string[],
   sample: string[][],
   options: ReadOptions,
 ): Clock {
-  const own = ownClock(names, sample, options.timeUnit);
+  const own = ownClock(names, units, sample, options.timeUnit);
   if (own) {
     return own;
   }

@@ -27,7 +27,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SEARCHED_CHARACTERS = 64 * 1024;
 const SEARCHED_ROWS = 50;
 
-const bare = (title: string): string => title.toLowerCase().replace(/[^a-z0-9µ]/g, '');
+export const bare = (title: string): string => title.toLowerCase().replace(/[^a-z0-9µ]/g, '');
 
 const CHANNEL_NAMED = new Map<string, number>([
   ...CHANNEL_KEYS.flatMap((key, channel): [string, number][] => [

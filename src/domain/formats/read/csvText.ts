@@ -5,9 +5,11 @@ import type { Steps } from './reading';
 const CHUNK_CHARACTERS = 128 * 1024;
 /** How spreadsheets, R and pandas write a missing value. */
 const MISSING = /^\s*(|na|nan|null|none|#?n\/a|<na>)\s*$/i;
+/** The UTF-8 bytes of "−", which spreadsheets write in some locales. */
+const MINUS_SIGN = /\xe2\x88\x92/g;
 
 /**
- * All that is read from a CSV is ASCII, so a byte is taken as a character. That suits UTF-8 and
+ * Titles and numbers are ASCII, so a byte is taken as a character. That suits UTF-8 and
  * Windows code pages alike, and spares a phone decoding UTF-8 in JavaScript.
  */
 export function* csvText(bytes: Uint8Array): Steps<string> {
@@ -45,5 +47,9 @@ export function isMissing(cell: string | undefined): boolean {
 /** NaN unless the cell holds a finite number, with a decimal point or a decimal comma. */
 export function numberIn(cell: string): number {
   const value = +cell || (cell.trim() ? +cell.replace(',', '.') : NaN);
-  return Number.isFinite(value) ? value : NaN;
+  if (Number.isFinite(value)) {
+    return value;
+  }
+  const hyphened = cell.replace(MINUS_SIGN, '-');
+  return hyphened === cell ? NaN : numberIn(hyphened);
 }

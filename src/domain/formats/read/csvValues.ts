@@ -42,7 +42,8 @@ function clampedAt(cells: string[], column: ChannelColumn, row: number): number 
 /** Turns a row's cells into a frame's channels. */
 export class ValueReader {
   private readonly header: CsvHeader;
-  private readonly source: CsvSource;
+  /** By channel. */
+  private readonly angleScales: number[];
   private readonly flagAt: number;
   /** The first row with a face settles which columns are filled; the rest must stay empty. */
   private firstRow = 0;
@@ -52,7 +53,7 @@ export class ValueReader {
 
   constructor(header: CsvHeader, source: CsvSource) {
     this.header = header;
-    this.source = source;
+    this.angleScales = CHANNEL_KEYS.map((_, channel) => source.angleScale(channel));
     this.flagAt = header.names.findIndex(name => /^(tracked|blendshapecount)$/.test(name));
     this.settle(() => true);
   }
@@ -72,7 +73,7 @@ export class ValueReader {
       this.firstRow = row;
       this.settle(({ at }) => !isMissing(cells[at]));
     }
-    const { locations, angles, empty, source } = this;
+    const { locations, angles, empty, angleScales } = this;
     for (let i = 0, count = locations.length; i < count; i++) {
       const column = locations[i];
       const cell = cells[column.at];
@@ -83,8 +84,10 @@ export class ValueReader {
         : clampedAt(cells, column, row);
     }
     for (let i = 0; i < angles.length; i++) {
-      const { channel } = angles[i];
-      data[start + channel] = numberAt(cells, angles[i], row) * source.angleScale(channel) || 0;
+      const { at, channel } = angles[i];
+      const value = +cells[at];
+      const angle = value && value > -360 && value < 360 ? value : numberAt(cells, angles[i], row);
+      data[start + channel] = angle * angleScales[channel] || 0;
     }
     for (let i = 0; i < empty.length; i++) {
       if (!isMissing(cells[empty[i].at])) {
@@ -92,6 +95,17 @@ export class ValueReader {
       }
     }
     data[start + TRACKED] = 1;
+  }
+
+  /** Refuses a units row that contradicts how the angles are read. */
+  checkAngleUnits(units: string[], row: number): void {
+    for (const { at, channel, title } of this.header.angles) {
+      const inDegrees = Math.abs(this.angleScales[channel]) === 1;
+      if ((inDegrees ? /\brad/i : /deg|°/i).test(units[at] ?? '')) {
+        const [stated, read] = inDegrees ? ['radians', 'degrees'] : ['degrees', 'radians'];
+        throw rowError(row, `${title} is in ${stated}, but this kind of file must hold ${read}.`);
+      }
+    }
   }
 
   checkNotTooWide(cells: string[], row: number): void {

@@ -2,6 +2,7 @@ import { CHANNEL, CHANNEL_KEYS, FRAME_SIZE } from '../../frame';
 import { takeOf } from '../../take';
 import { clockOf, type Clock } from './csvClock';
 import { findHeader } from './csvHeader';
+import { Margins } from './csvMargins';
 import { sourceOf, trackerOf, type CsvSource } from './csvSource';
 import { csvChunks, csvText, isMissing } from './csvText';
 import { IncompleteRow, ValueReader } from './csvValues';
@@ -61,8 +62,10 @@ export function* readCsv(bytes: Uint8Array, options: ReadOptions): Steps<Reading
   const source = sourceOf(header, text, options);
   const values = new ValueReader(header, source);
   const timeline = new Timeline('row');
+  const margins = new Margins(header);
   const remarks: (string | undefined)[] = [];
   let readRow: ReturnType<typeof rowReader> | undefined;
+  let timeAt = -1;
   let incomplete: IncompleteRow | undefined;
   let row = 0;
 
@@ -76,15 +79,23 @@ export function* readCsv(bytes: Uint8Array, options: ReadOptions): Steps<Reading
       if (++row <= header.row || rows[at].every(isMissing)) {
         continue;
       }
-      if (incomplete) {
-        throw incomplete;
-      }
       if (!readRow) {
+        if (margins.takesUnits(rows[at], row)) {
+          values.checkAngleUnits(margins.units, row);
+          continue;
+        }
         // Shifted columns would otherwise look like unclear times.
         values.checkNotTooWide(rows[at], row);
-        const clock = clockOf(header, rows.slice(at), options);
+        const clock = clockOf(header, margins.units, rows.slice(at), options);
         remarks.push(clock.remark);
         readRow = rowReader(clock, values, timeline);
+        timeAt = clock.at;
+      }
+      if (margins.takesSummary(rows[at], row, timeAt)) {
+        continue;
+      }
+      if (incomplete) {
+        throw incomplete;
       }
       try {
         readRow(rows[at], row);
@@ -106,7 +117,9 @@ export function* readCsv(bytes: Uint8Array, options: ReadOptions): Steps<Reading
   return {
     take,
     ...source.identify(data),
-    remarks: [...remarks, ...timeRemarks].filter(remark => remark !== undefined),
+    remarks: [...remarks, ...margins.remarks, ...timeRemarks].filter(
+      remark => remark !== undefined,
+    ),
     labels: {},
   };
 }
