@@ -1,9 +1,13 @@
+import { inPages } from '../database/batches';
 import type { Database } from '../database/database';
 import { unlinkAcrossSubjects } from '../database/recordingEdits';
 import { readSettings } from '../database/settings';
 import type { SqlRow, Statement } from '../database/sqlDriver';
 import type { SubjectMatch } from './matchSubjects';
 import { SUBJECT_COLUMNS, SUBJECT_TABLES, type BackupRows } from './tables';
+
+/** A phone compiles each statement anew, which takes far longer than writing a row. */
+const ROWS_A_STATEMENT = 100;
 
 interface OwnCheck {
   installId?: string;
@@ -29,9 +33,12 @@ async function addOrUpdate(db: Database, table: string, rows: SqlRow[]): Promise
     const time = column.startsWith('sidesChecked') ? 'sidesCheckedAt' : 'updatedAt';
     return `${column} = iif(excluded.${time} > ifnull(${time}, 0), excluded.${column}, ${column})`;
   });
-  const sql = `INSERT INTO ${table} (${columns}) VALUES (${columns.map(() => '?')})
-    ON CONFLICT (id) DO UPDATE SET ${merged}`;
-  return rows.map(row => ({ sql, params: columns.map(column => row[column] ?? null) }));
+  const blanks = `(${columns.map(() => '?')})`;
+  return inPages(rows, ROWS_A_STATEMENT).map(page => ({
+    sql: `INSERT INTO ${table} (${columns}) VALUES ${page.map(() => blanks)}
+      ON CONFLICT (id) DO UPDATE SET ${merged}`,
+    params: page.flatMap(row => columns.map(column => row[column] ?? null)),
+  }));
 }
 
 /** Adds the rows that are missing, and updates those of which the backup has a newer version. */

@@ -1,6 +1,7 @@
 import type { Work } from '../../utils/work';
+import { inBatches, inPages } from '../database/batches';
 import { joinBytes } from '../database/bytes';
-import { inBatches, isWhole, readChunks, type Chunk } from '../database/chunks';
+import { isWhole, readChunks, type Chunk } from '../database/chunks';
 import type { Database } from '../database/database';
 import { getRecording } from '../database/recordings';
 import type { SqlRow } from '../database/sqlDriver';
@@ -60,9 +61,9 @@ export async function writeBackup(
   const append = (parts: Uint8Array[]): Promise<void> => file.append(joinBytes(parts));
   const tables = await readRows(db, subjectId);
   await file.append(SIGNATURE);
-  for (const [table, rows] of tables) {
-    for (let at = 0; at < rows.length; at += ROWS_A_RECORD) {
-      await append(encodeRecord({ kind: 'rows', table, rows: rows.slice(at, at + ROWS_A_RECORD) }));
+  for (const [table, all] of tables) {
+    for (const rows of inPages(all, ROWS_A_RECORD)) {
+      await append(encodeRecord({ kind: 'rows', table, rows }));
       await work.step(0);
     }
   }

@@ -3,7 +3,7 @@ import type { RecordingWithSubject } from '../../types/model/recording';
 import type { Subject } from '../../types/model/subject';
 import { loadAssessmentResults } from '../assessment/results';
 import { listAssessments } from '../database/assessments';
-import { inBatches } from '../database/chunks';
+import { inBatches, inPages } from '../database/batches';
 import type { Database } from '../database/database';
 import { listEvents } from '../database/events';
 import { listGradings } from '../database/gradings';
@@ -45,8 +45,7 @@ export async function studyWalks(db: Database, scope: StudyScope): Promise<Study
   ): Walk<Item> {
     return async visit => {
       let done = 0;
-      for (let from = 0; from < recordingIds.length; from += RECORDINGS_A_PAGE) {
-        const ids = recordingIds.slice(from, from + RECORDINGS_A_PAGE);
+      for (const ids of inPages(recordingIds, RECORDINGS_A_PAGE)) {
         const oldestFirst = (await listRecordings(db, { ids })).reverse();
         for (const batch of inBatches(oldestFirst)) {
           for (const item of await itemsOf(batch)) {

@@ -1,4 +1,5 @@
 import { Zip, ZipDeflate, strToU8 } from 'fflate';
+import { joinBytes, lengthOf } from '../database/bytes';
 import type { OutgoingFile } from '../files/files';
 
 interface ZipEntry {
@@ -13,6 +14,7 @@ export interface ZipWriter {
 }
 
 const BATCH_CHARACTERS = 64 * 1024;
+const BYTES_A_WRITE = 256 * 1024;
 /** Compression is most of the work for an interpreter, and more effort or memory saves little. */
 const DEFLATE = { level: 1, mem: 4 } as const;
 
@@ -32,21 +34,19 @@ export function zipWriter(file: OutgoingFile): ZipWriter {
     };
   });
 
-  async function drain(): Promise<void> {
-    for (const bytes of packed.splice(0)) {
-      await file.append(bytes);
-    }
-  }
+  const drain = (): Promise<void> => file.append(joinBytes(packed.splice(0)));
 
   return {
     open(path, start) {
       const entry = new ZipDeflate(path, DEFLATE);
       zip.add(entry);
       let batch = start;
-      function flush(isLast: boolean): Promise<void> {
+      async function flush(isLast: boolean): Promise<void> {
         entry.push(strToU8(batch), isLast);
         batch = '';
-        return drain();
+        if (lengthOf(packed) >= BYTES_A_WRITE) {
+          await drain();
+        }
       }
       return {
         async write(text) {

@@ -1,9 +1,10 @@
 import { unzipSync } from 'fflate';
 import { MIRRORED } from '../../../src/domain/sides';
 import { writeBackup } from '../../../src/services/backup/writeBackup';
-import { inBatches } from '../../../src/services/database/chunks';
+import { inBatches } from '../../../src/services/database/batches';
 import { openDatabase } from '../../../src/services/database/database';
 import { deleteRecordings } from '../../../src/services/database/recordingEdits';
+import { listSubjects, subjects } from '../../../src/services/database/subjects';
 import { loadTakes, saveTake } from '../../../src/services/database/takes';
 import { exportStudy } from '../../../src/services/export/exportStudy';
 import { scriptedTake } from '../../standins/faceScript';
@@ -59,7 +60,7 @@ test('a broken page costs the others in its batch nothing', async () => {
 });
 
 test('a backup of several megabytes, of long and short recordings, restores exactly', async () => {
-  const seconds = [1, 50, 30, 2, 80, 1, 45];
+  const seconds = [50, 30, 2, 80, ...Array(105).fill(0.5)];
   const { db } = await stored(seconds.map((length, seed) => noisyTake(1000 * length, seed)));
   const [bytes, copy] = [await backUp(db), await memoryDatabase()];
   expect(bytes.length).toBeGreaterThan(3e6);
@@ -73,4 +74,14 @@ test('a backup fails when one recording of a batch is deleted meanwhile', async 
   await expect(writeBackup(db, await memoryFiles().create('a'), deleting)).rejects.toThrow(
     'deleted during the backup',
   );
+});
+
+test('a newcomer can take the code that a known subject gives up in the same restore', async () => {
+  const [home, clinic] = [await memoryDatabase(), await memoryDatabase()];
+  const { id, updatedAt } = await addSubject(home, 'A');
+  await restore(clinic, await backUp(home));
+  await home.write([subjects.update(id, { code: 'B', codeKey: 'b', updatedAt: updatedAt + 1 })]);
+  await addSubject(home, 'A');
+  await restore(clinic, await backUp(home));
+  expect(await listSubjects(clinic)).toEqual(await listSubjects(home));
 });
