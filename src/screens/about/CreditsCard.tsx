@@ -1,15 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import licences from '../../assets/licences.json';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { layout } from '../../components/ui/layout';
-import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { CREDITS } from './credits';
+import { loadLicences, type LicenceFile } from './licences';
+import { LicenceSheet } from './LicenceSheet';
 
 export function CreditsCard(): ReactNode {
-  const [reading, setReading] = useState(false);
+  const [shown, setShown] = useState<LicenceFile | null>(null);
   return (
     <Card title="Credits and licences">
       {CREDITS.map(({ what, who, licence }) => (
@@ -20,21 +19,8 @@ export function CreditsCard(): ReactNode {
           </Text>
         </View>
       ))}
-      <Button label="Read the licences" onPress={() => setReading(true)} />
-      <Sheet title="Licences" visible={reading} onClose={() => setReading(false)}>
-        {Object.entries(licences).map(([name, paragraphs]) => (
-          <View key={name} style={layout.stack}>
-            <Text variant="strong" level={3}>
-              {name}
-            </Text>
-            {paragraphs.map(words => (
-              <Text key={words} variant="small" colour="secondary">
-                {words}
-              </Text>
-            ))}
-          </View>
-        ))}
-      </Sheet>
+      <Button label="Read the licences" onPress={async () => setShown(await loadLicences())} />
+      {shown && <LicenceSheet {...shown} onClose={() => setShown(null)} />}
     </Card>
   );
 }
