@@ -8,6 +8,7 @@ import { palette } from './src/config/theme';
 import { DatabaseContext } from './src/hooks/useDatabase';
 import { LiveFaceContext } from './src/hooks/useLiveFace';
 import { ServicesContext } from './src/hooks/useServices';
+import { DeviceTextScale } from './src/hooks/useTextScale';
 import { RootStack } from './src/navigation/RootStack';
 import { LaunchFailed } from './src/screens/failure/LaunchFailed';
 import type { Services } from './src/services/services';
@@ -20,11 +21,13 @@ interface Props {
 
 function Running({ db, store, liveFace }: Launched): ReactNode {
   useEffect(() => {
-    store.dispatch(userReturned());
+    // A read that fails is shown by the screens that need it.
+    const welcomeBack = (): unknown => store.dispatch(userReturned()).catch(() => {});
+    welcomeBack();
     const watch = AppState.addEventListener('change', state => {
       liveFace.setForeground(state !== 'background');
       if (state === 'active') {
-        store.dispatch(userReturned());
+        welcomeBack();
       }
     });
     return () => watch.remove();
@@ -55,9 +58,11 @@ export default function App({ services }: Props): ReactNode {
       <SafeAreaProvider>
         <StatusBar barStyle="light-content" />
         <ServicesContext value={services}>
-          <ErrorBoundary FallbackComponent={LaunchFailed}>
-            <Launching services={services} />
-          </ErrorBoundary>
+          <DeviceTextScale value={services.useTextScale()}>
+            <ErrorBoundary FallbackComponent={LaunchFailed}>
+              <Launching services={services} />
+            </ErrorBoundary>
+          </DeviceTextScale>
         </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

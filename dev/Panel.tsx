@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { openDatabase } from '../src/services/database/database';
 import { messageOf } from '../src/utils/errors';
 import type { PanelAction } from './action';
+import { setBrowserTextScale, useBrowserTextScale } from './adapters/browserTextScale';
 import { openStorage } from './adapters/storage';
 import { FACE_NAMES, faceName, showFace } from './face';
 
@@ -33,6 +34,17 @@ export function Panel(): ReactNode {
               <option key={name}>{name}</option>
             ))}
           </select>
+        </label>
+        <label>
+          Text size
+          <input
+            type="range"
+            min={1}
+            max={2}
+            step={0.25}
+            value={useBrowserTextScale()}
+            onChange={({ target }) => setBrowserTextScale(target.valueAsNumber)}
+          />
         </label>
         {Object.values(ACTIONS).map(action => (
           <button

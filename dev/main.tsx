@@ -8,6 +8,7 @@ import { BlankStageHost } from './adapters/BlankStageHost';
 import { BrowserDateInput } from './adapters/BrowserDateInput';
 import { browserFiles } from './adapters/browserFiles';
 import { browserSpeech } from './adapters/browserSpeech';
+import { setBrowserTextScale, useBrowserTextScale } from './adapters/browserTextScale';
 import { CssGradient } from './adapters/CssGradient';
 import { IframeStageHost } from './adapters/IframeStageHost';
 import { setKeepAwake } from './adapters/keepAwake';
@@ -24,10 +25,15 @@ function browserServices(face: Required<Face>): Services {
     openSql: openStorage,
     files: browserFiles,
     speech: browserSpeech,
+    useTextScale: useBrowserTextScale,
     haptic() {},
     setKeepAwake,
     device: { model: 'Browser', appVersion: version },
   };
+}
+
+if (query.has('text')) {
+  setBrowserTextScale(Number(query.get('text')));
 }
 
 // As on a phone, tabs that are not in front leave the screen altogether.

@@ -1,7 +1,8 @@
 import { format } from 'date-fns/format';
 import { set } from 'date-fns/set';
 import { useState, type CSSProperties, type ReactNode } from 'react';
-import { fonts, palette, radius, size, space } from '../../src/config/theme';
+import { fonts, palette, radius, size, space, typeScale } from '../../src/config/theme';
+import { useTextScale } from '../../src/hooks/useTextScale';
 import type { DateInputProps } from '../../src/services/services';
 
 const iso = (date: Date): string => format(date, 'yyyy-MM-dd');
@@ -13,7 +14,9 @@ const style: CSSProperties = {
   borderRadius: radius.field,
   background: palette.quiet,
   color: palette.text,
-  font: `16px ${fonts.regular}`,
+  fontFamily: fonts.regular,
+  maxWidth: '100%',
+  boxSizing: 'border-box',
 };
 
 export function BrowserDateInput({ label, value, latest, onChange }: DateInputProps): ReactNode {
@@ -27,7 +30,7 @@ export function BrowserDateInput({ label, value, latest, onChange }: DateInputPr
       min="1900-01-01"
       max={latest && iso(latest)}
       value={typed ?? iso(value)}
-      style={style}
+      style={{ ...style, fontSize: typeScale.body.fontSize * useTextScale() }}
       onBlur={() => setTyped(undefined)}
       onChange={({ target }) => {
         setTyped(target.value);

@@ -67,6 +67,9 @@ export const fonts = {
   bold: 'Inter-Bold',
 } as const;
 
+/** How far text follows the device's text size. Bars have a fixed height, as the system's have. */
+export const textGrowth = { full: 2, overFace: 1.5, bar: 1.3 } as const;
+
 export const typeScale = {
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
   tag: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },

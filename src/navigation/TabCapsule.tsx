@@ -8,8 +8,11 @@ import { DRIVER } from '../config/motion';
 import { floatingShadow, palette, radius, size, space } from '../config/theme';
 import { useBottomSpace } from '../hooks/useBottomSpace';
 import { useMotionMs } from '../hooks/useMotionMs';
+import { TextLimit } from '../hooks/useTextScale';
 
 const PRELOAD_AFTER_MS = 400;
+/** As far as three labels fit across the capsule. */
+const LABEL_GROWTH = 1.2;
 
 const ICONS: Record<string, IconName> = {
   Live: 'face-recognition',
@@ -48,10 +51,12 @@ function Tab({
       style={styles.tab}
     >
       <Animated.View style={[styles.face, { transform: [{ scale }] }]}>
-        <Icon name={ICONS[name]} size={24} colour={colour} />
-        <Text variant={chosen ? 'tag' : 'caption'} colour={colour} maxFontSizeMultiplier={1.2}>
-          {name}
-        </Text>
+        <TextLimit value={LABEL_GROWTH}>
+          <Icon name={ICONS[name]} size={24} colour={colour} />
+          <Text variant={chosen ? 'tag' : 'caption'} colour={colour}>
+            {name}
+          </Text>
+        </TextLimit>
       </Animated.View>
     </Press>
   );

@@ -56,6 +56,8 @@ export interface Services {
   openSql(): Promise<SqlDriver>;
   files: Files;
   speech: Speech;
+  /** A hook for the text size that the user has set, where 1 is the usual one. */
+  useTextScale(): number;
   haptic(kind: Haptic): void;
   setKeepAwake(awake: boolean): void;
   /** Opens the system's settings for this app. */

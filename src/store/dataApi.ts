@@ -1,3 +1,4 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { Database } from '../services/database/database';
 import type { Services } from '../services/services';
@@ -25,6 +26,9 @@ export const dataApi = createApi({
   tagTypes: ['database'],
   endpoints: () => ({}),
 });
+
+/** Has everything on the screens read again. */
+export const databaseOutdated = (): UnknownAction => dataApi.util.invalidateTags(['database']);
 
 /** Makes an endpoint of a repository's function. It is read again after any write. */
 export function reading<Result, Arg = void>(

@@ -10,7 +10,7 @@ import {
 import { readSettings, settingStatement } from '../services/database/settings';
 import { messageOf } from '../utils/errors';
 import { toast } from '../utils/toast';
-import { dataApi, type StoreExtra } from './dataApi';
+import { dataApi, databaseOutdated, type StoreExtra } from './dataApi';
 import { activeSubjectSlice } from './slices/activeSubject';
 import { maskSlice } from './slices/mask';
 import { practiceSlice } from './slices/practice';
@@ -69,7 +69,7 @@ export async function openStore(extra: StoreExtra): Promise<AppStore> {
       }).concat(dataApi.middleware),
   });
   store.dispatch(settingsRead(await readSettings(extra.db)));
-  extra.db.onChange(() => store.dispatch(dataApi.util.invalidateTags(['database'])));
+  extra.db.onChange(() => store.dispatch(databaseOutdated()));
   keepSettings(store, extra);
   return store;
 }

@@ -1,9 +1,10 @@
+const KEPT_AT_EACH_END = 7;
+
 /** Cuts the middle out of a long code, since long codes often differ only at the end. */
 export function shortCode(code: string, maxLength = 16): string {
   const letters = [...code];
-  const kept = Math.floor((maxLength - 1) / 2);
   return letters.length > maxLength
-    ? [...letters.slice(0, kept), '…', ...letters.slice(-kept)].join('')
+    ? [...letters.slice(0, KEPT_AT_EACH_END), '…', ...letters.slice(-KEPT_AT_EACH_END)].join('')
     : code;
 }
 

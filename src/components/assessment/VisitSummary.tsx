@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ExpressionResult } from '../../domain/assessment/results';
 import {
   SHORT_NAMES,
@@ -11,6 +11,7 @@ import {
 import { EXPRESSIONS } from '../../domain/expressions';
 import { numberOf } from '../../domain/measures/figure';
 import { hasUncheckedSides } from '../../domain/progress/visits';
+import { useTextScale } from '../../hooks/useTextScale';
 import type { AssessmentResults } from '../../types/model/assessment';
 import { SideBars } from '../charts/SideBars';
 import { layout } from '../ui/layout';
@@ -23,8 +24,8 @@ function ExpressionLine({ result }: { result: ExpressionResult }): ReactNode {
   const barred = typeof left === 'number';
   const brief = barred && (eyes || typeof result.ratio === 'number');
   // The columns grow with the text, so that every line wraps alike and the bars share one scale.
-  const { fontScale } = useWindowDimensions();
-  const figureStyle = [styles.figure, { minWidth: 84 * fontScale }];
+  const textScale = useTextScale();
+  const figureStyle = [styles.figure, { minWidth: 84 * textScale }];
   return (
     <View
       accessible
@@ -32,7 +33,7 @@ function ExpressionLine({ result }: { result: ExpressionResult }): ReactNode {
       aria-label={`${name}. ${describeMovement(result)}`}
       style={layout.spread}
     >
-      <Text variant="small" style={{ minWidth: `${Math.min(100, 33 * fontScale)}%` }}>
+      <Text variant="small" style={{ minWidth: `${Math.min(100, 33 * textScale)}%` }}>
         {name}
       </Text>
       {barred && (

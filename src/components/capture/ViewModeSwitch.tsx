@@ -6,6 +6,7 @@ import { viewModeChosen } from '../../store/slices/view';
 import type { ViewMode } from '../../types/model/recording';
 import { Chip } from '../ui/Chip';
 import type { Option } from '../ui/ChipGroup';
+import { Spanning } from '../ui/Spanning';
 
 const MODES: Option<ViewMode>[] = [
   { value: 'camera', label: 'Camera' },
@@ -17,18 +18,20 @@ export function ViewModeSwitch(): ReactNode {
   const mode = useAppSelector(state => state.view.mode);
   const dispatch = useAppDispatch();
   return (
-    <View role="radiogroup" aria-label="View" style={styles.capsule}>
-      {MODES.map(({ value, label }) => (
-        <Chip
-          key={value}
-          bare
-          role="radio"
-          label={label}
-          chosen={value === mode}
-          onPress={() => dispatch(viewModeChosen(value))}
-        />
-      ))}
-    </View>
+    <Spanning points={236}>
+      <View role="radiogroup" aria-label="View" style={styles.capsule}>
+        {MODES.map(({ value, label }) => (
+          <Chip
+            key={value}
+            bare
+            role="radio"
+            label={label}
+            chosen={value === mode}
+            onPress={() => dispatch(viewModeChosen(value))}
+          />
+        ))}
+      </View>
+    </Spanning>
   );
 }
 

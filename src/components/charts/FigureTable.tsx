@@ -3,6 +3,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { space, type Colour } from '../../config/theme';
 import { SIDES, SIDE_NAMES } from '../../domain/locations';
 import type { FigureRow } from '../../domain/measures/figure';
+import { useTextScale } from '../../hooks/useTextScale';
 import { Text } from '../ui/Text';
 
 export interface Column {
@@ -59,14 +60,15 @@ export function FigureCell({ text, width, role }: { text: string } & CellProps):
 
 /** Grows with the text, as far as this many columns fit across a card. */
 export function useColumnWidth(count: number): number {
-  const { width, fontScale } = useWindowDimensions();
-  return Math.min((count > 2 ? 56 : 72) * fontScale, (width - 4 * space.gutter) / count);
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
+  return Math.min((count > 2 ? 56 : 72) * textScale, (width - 4 * space.gutter) / count);
 }
 
 export function FigureTable({ label, heading = label, columns, rows }: Props): ReactNode {
   const width = useColumnWidth(columns.length);
   // A label wraps beside its figures, and takes a line of its own when a word no longer fits.
-  const labelStyle = [styles.label, { flexBasis: 72 * useWindowDimensions().fontScale }];
+  const labelStyle = [styles.label, { flexBasis: 72 * useTextScale() }];
   return (
     <View role="table" aria-label={label} style={styles.table}>
       <View role="row" style={styles.row}>

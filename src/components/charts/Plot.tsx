@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { palette, space, typeScale } from '../../config/theme';
 import type { Tick } from '../../domain/charts/ticks';
 import type { Range } from '../../domain/charts/trend';
+import { useTextScale } from '../../hooks/useTextScale';
 import { Text } from '../ui/Text';
 import { areaOf, xIn, yIn, type Area } from './area';
 import { Sized } from './Sized';
@@ -39,7 +40,7 @@ export function Plot({
   renderOverlay,
   children,
 }: Props): ReactNode {
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
+  const scale = useTextScale(MAX_LABEL_SCALE);
   const lineHeight = scale * typeScale.caption.lineHeight;
   const labelWidth = scale * LABEL_WIDTH;
   const gutter = scale * CHARACTER_WIDTH * Math.max(0, ...yTicks.map(tick => tick.label.length));

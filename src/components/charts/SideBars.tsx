@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { palette, radius, space } from '../../config/theme';
 import { SIDES, SIDE_NAMES, type BySide, type Side } from '../../domain/locations';
 import { figureText } from '../../domain/measures/figure';
 import { clamp } from '../../domain/measures/statistics';
+import { useTextScale } from '../../hooks/useTextScale';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 
@@ -37,7 +38,7 @@ function Bar({ side, share }: { side: Side; share: number }): ReactNode {
 
 /** Left above right, on one scale. It fills its parent's width. */
 export function SideBars({ label, max = 1, showValues, ...values }: Props): ReactNode {
-  const minWidth = 36 * Math.min(2, useWindowDimensions().fontScale);
+  const minWidth = 36 * useTextScale();
   const spoken = SIDES.map(side => `${side} ${figureText(values[side] ?? 'notMeasured')}`);
   return (
     <View accessible role="img" aria-label={`${label}: ${spoken.join(', ')}`} style={styles.bars}>

@@ -8,12 +8,10 @@ export function CueWords({ call, detail }: { call: string; detail: string }): Re
   const roomy = useWindowDimensions().width >= 360;
   return (
     <View role="status" aria-live="polite" style={styles.words}>
-      <Text variant={roomy ? 'figure' : 'title'} level={2} centred maxFontSizeMultiplier={1.4}>
+      <Text variant={roomy ? 'figure' : 'title'} level={2} centred>
         {call}
       </Text>
-      <Text centred maxFontSizeMultiplier={1.5}>
-        {detail}
-      </Text>
+      <Text centred>{detail}</Text>
     </View>
   );
 }

@@ -1,12 +1,13 @@
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../config/theme';
+import { space, textGrowth } from '../../config/theme';
 import type { Region } from '../../domain/locations';
 import { HIDDEN_SIDE, MIRROR_MODE_NAMES } from '../../domain/mirror';
 import type { Orbit } from '../../domain/orbit';
 import { useCell } from '../../hooks/useCell';
 import { useServices } from '../../hooks/useServices';
 import { useStageLink } from '../../hooks/useStageLink';
+import { TextLimit } from '../../hooks/useTextScale';
 import type { StageHostHandle } from '../../services/services';
 import type { FrameFeed } from '../../services/tracking/faceTracker';
 import { useAppSelector } from '../../store/hooks';
@@ -15,7 +16,7 @@ import type { StageInsets, StageLook } from '../../types/stage';
 import type { Cell } from '../../utils/cell';
 import { Badge } from '../ui/Badge';
 import { layout } from '../ui/layout';
-import { OnPicture } from '../ui/OnPicture';
+import { Pinned } from '../ui/Pinned';
 import { SideLabels } from './SideLabels';
 import { StageCover } from './StageCover';
 import { StageFailure } from './StageFailure';
@@ -77,7 +78,11 @@ export function MaskView(props: Props): ReactNode {
   }, [status]);
 
   if (status === 'failed') {
-    return <StageFailure insets={insets} onRetry={link.restart} />;
+    return (
+      <Pinned>
+        <StageFailure insets={insets} onRetry={link.restart} />
+      </Pinned>
+    );
   }
   return (
     <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
@@ -99,7 +104,7 @@ export function MaskView(props: Props): ReactNode {
       </View>
       <SideLabels facing={facing} insets={insets} orbit={orbit} at={props.labelsAt} />
       {mirrorMode !== 'off' && (
-        <OnPicture>
+        <TextLimit value={textGrowth.overFace}>
           <Badge
             glass
             icon="flip-horizontal"
@@ -109,7 +114,7 @@ export function MaskView(props: Props): ReactNode {
             label={MIRROR_MODE_NAMES[mirrorMode]}
             style={[styles.badge, { top: insets.top + space.xs }]}
           />
-        </OnPicture>
+        </TextLimit>
       )}
     </View>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { palette, size, space } from '../../config/theme';
 import { useCell } from '../../hooks/useCell';
+import { useNarrow } from '../../hooks/useTextScale';
 import type { Playback } from '../../services/stage/playback';
 import { formatDuration } from '../../utils/format';
 import { setShape } from '../../utils/setShape';
@@ -59,6 +60,13 @@ export function Scrubber({ playback, children, caption }: Props): ReactNode {
     () => Math.floor(timeMs.get() / stepMs) * stepMs,
   );
 
+  const narrow = useNarrow();
+  const captionText = caption !== undefined && (
+    <Text variant="caption" colour="secondary" centred>
+      {caption}
+    </Text>
+  );
+
   function scrubTo(tMs: number): void {
     // The slider also reports the values that it is given, which lag behind the clock.
     if (!playback.playing.get() && tMs !== shownMs) {
@@ -87,13 +95,12 @@ export function Scrubber({ playback, children, caption }: Props): ReactNode {
         <Text variant="caption" colour="secondary" tabular>
           {clockText(shownMs)}
         </Text>
-        <Text variant="caption" colour="secondary" centred numberOfLines={2} style={layout.fill}>
-          {caption}
-        </Text>
+        <View style={layout.fill}>{!narrow && captionText}</View>
         <Text variant="caption" colour="secondary" tabular>
           {clockText(durationMs)}
         </Text>
       </View>
+      {narrow && captionText}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { I18nManager, StyleSheet, View } from 'react-native';
-import { palette, radius, space } from '../../config/theme';
+import { palette, radius, space, textGrowth } from '../../config/theme';
 import { SIDE_NAMES, otherSide, type Side } from '../../domain/locations';
 import { FRONT_VIEW, viewpointOf, type Orbit } from '../../domain/orbit';
 import type { Facing } from '../../types/model/mask';
@@ -20,7 +20,7 @@ const FIXED = createCell(FRONT_VIEW);
 function Label({ side, suffix = '' }: { side: Side; suffix?: string }): ReactNode {
   return (
     <View style={styles.label}>
-      <Text variant="tag" colour={side} maxFontSizeMultiplier={1.5}>
+      <Text variant="tag" colour={side} maxFontSizeMultiplier={textGrowth.overFace}>
         {SIDE_NAMES[side] + suffix}
       </Text>
     </View>

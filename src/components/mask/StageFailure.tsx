@@ -16,10 +16,10 @@ export function StageFailure({ insets, onRetry }: Props): ReactNode {
       <Text variant="strong" centred role="alert">
         The mask cannot be drawn
       </Text>
+      <Chip label="Try again" icon="refresh" onPress={onRetry} />
       <Text variant="small" colour="secondary" centred>
         3D graphics did not start on this device. Recording and analysis still work.
       </Text>
-      <Chip label="Try again" icon="refresh" onPress={onRetry} />
     </ScrollView>
   );
 }
@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    padding: space.gutter,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
   },
 });

@@ -11,8 +11,7 @@ import type { RecordingWithSubject } from '../../types/model/recording';
 import { formatDay } from '../../utils/format';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { List } from '../ui/List';
-import { Loaded } from '../ui/Loaded';
+import { LoadedList } from '../ui/LoadedList';
 import { Text } from '../ui/Text';
 import { RecordingRow } from './RecordingRow';
 import { RecordingSheet } from './RecordingSheet';
@@ -55,43 +54,41 @@ export function RecordingList({ filter, selection, onToggle, empty }: Props): Re
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
   const [edited, setEdited] = useState<RecordingWithSubject>();
   const query = useRecordingsQuery({ ...filter, limit });
+  const recordings = query.data ?? [];
   return (
     <>
-      <Loaded query={query}>
-        {recordings => (
-          <List
-            data={recordings}
-            ref={list}
-            keyExtractor={byPlace}
-            initialNumToRender={PAGE}
-            onEndReachedThreshold={2}
-            onEndReached={() =>
-              recordings.length === limit && setPaging({ filterKey, limit: 2 * limit })
-            }
-            ListEmptyComponent={empty ?? <NoRecordings subjectId={filter.subjectId} />}
-            renderItem={({ item, index }) => (
-              <>
-                {!isSameDay(item.startedAt, recordings[index - 1]?.startedAt) && (
-                  <Text
-                    variant="label"
-                    colour="secondary"
-                    level={2}
-                    style={[styles.day, index > 0 && styles.laterDay]}
-                  >
-                    {formatDay(item.startedAt)}
-                  </Text>
-                )}
-                <RecordingRow
-                  recording={item}
-                  selected={selection?.has(item.id)}
-                  onToggle={onToggle}
-                  onEdit={setEdited}
-                />
-              </>
+      <LoadedList
+        query={query}
+        ref={list}
+        keyExtractor={byPlace}
+        initialNumToRender={PAGE}
+        onEndReachedThreshold={2}
+        onEndReached={() =>
+          recordings.length === limit && setPaging({ filterKey, limit: 2 * limit })
+        }
+        empty={empty ?? <NoRecordings subjectId={filter.subjectId} />}
+        renderItem={({ item, index }) => (
+          <>
+            {!isSameDay(item.startedAt, recordings[index - 1]?.startedAt) && (
+              <Text
+                variant="label"
+                colour="secondary"
+                level={2}
+                style={[styles.day, index > 0 && styles.laterDay]}
+              >
+                {formatDay(item.startedAt)}
+              </Text>
             )}
-          />
+            <RecordingRow
+              recording={item}
+              selected={selection?.has(item.id)}
+              onToggle={onToggle}
+              onEdit={setEdited}
+            />
+          </>
         )}
-      </Loaded>
+      />
+
       {edited && <RecordingSheet recording={edited} onClose={() => setEdited(undefined)} />}
     </>
   );

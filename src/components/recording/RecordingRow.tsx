@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useDeleteRecordings } from '../../hooks/useDeleteRecordings';
+import { useNarrow } from '../../hooks/useTextScale';
 import type { RecordingWithSubject } from '../../types/model/recording';
 import { formatDuration } from '../../utils/format';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
-import { recordingSubtitle, recordingTitle } from './describe';
+import { briefSubtitle, recordingSubtitle, recordingTitle } from './describe';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface Props {
@@ -22,7 +23,7 @@ export const RecordingRow = memo(({ recording, selected, onToggle, onEdit }: Pro
   const { id } = recording;
   const words = {
     title: recordingTitle(recording),
-    subtitle: recordingSubtitle(recording),
+    subtitle: (useNarrow() ? briefSubtitle : recordingSubtitle)(recording),
     value: formatDuration(recording.durationMs),
     tag: recording.status === 'recovered' ? 'Recovered' : undefined,
   };

@@ -36,7 +36,7 @@ export function TaskField({
       {typing && (
         <TextField
           label="Task name"
-          placeholder="For example, raise eyebrows"
+          placeholder="Such as whistling"
           maxLength={MAX_TASK_LENGTH}
           value={value}
           onChangeText={onChange}

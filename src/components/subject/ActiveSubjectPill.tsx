@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { palette, radius, size, space } from '../../config/theme';
 import { useActiveSubject } from '../../hooks/useActiveSubject';
+import { useTextRoom } from '../../hooks/useTextScale';
 import { useAppDispatch } from '../../store/hooks';
 import { subjectActivated } from '../../store/slices/activeSubject';
 import { Icon } from '../ui/Icon';
@@ -15,7 +16,7 @@ export function ActiveSubjectPill({ wide }: { wide?: boolean }): ReactNode {
   const subject = useActiveSubject();
   const dispatch = useAppDispatch();
   const [choosing, setChoosing] = useState(false);
-  const roomy = useWindowDimensions().width >= 380;
+  const roomy = useTextRoom() >= (wide ? 220 : 380);
   return (
     <>
       <Press
@@ -23,7 +24,7 @@ export function ActiveSubjectPill({ wide }: { wide?: boolean }): ReactNode {
         onPress={() => setChoosing(true)}
         style={[layout.row, wide ? [layout.card, styles.field] : styles.pill]}
       >
-        {(wide || roomy) && <Icon name="account" size={18} />}
+        {roomy && <Icon name="account" size={18} />}
         <Text
           variant={wide ? 'strong' : 'label'}
           numberOfLines={1}

@@ -7,8 +7,8 @@ import type { Subject } from '../../types/model/subject';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { layout } from '../ui/layout';
-import { List } from '../ui/List';
-import { Loaded } from '../ui/Loaded';
+import { LoadedList } from '../ui/LoadedList';
+import { Pinned } from '../ui/Pinned';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
@@ -61,36 +61,34 @@ export function SubjectPicker({
   return (
     <>
       <Sheet title={title} scroll={false} onClose={onClose}>
-        <View style={[layout.column, styles.tools]}>
-          {(query.total ?? 0) >= SEARCH_FROM && (
-            <TextField search label="Search subjects" value={search} onChangeText={setSearch} />
-          )}
-          {canAdd && (
-            <Button
-              kind={query.total === 0 ? 'main' : 'quiet'}
-              icon="plus"
-              label="Add subject"
-              onPress={() => setAdding(true)}
+        <Pinned>
+          <View style={[layout.column, styles.tools]}>
+            {(query.total ?? 0) >= SEARCH_FROM && (
+              <TextField search label="Search subjects" value={search} onChangeText={setSearch} />
+            )}
+            {canAdd && (
+              <Button
+                kind={query.total === 0 ? 'main' : 'quiet'}
+                icon="plus"
+                label="Add subject"
+                onPress={() => setAdding(true)}
+              />
+            )}
+          </View>
+        </Pinned>
+        <LoadedList
+          query={query}
+          empty={<NoSubjects searched={query.total !== 0} />}
+          renderItem={({ item }) => (
+            <Row
+              title={item.code}
+              subtitle={AFFECTED_SIDE_PHRASES[item.affectedSide]}
+              tag={item.id === chosenId ? 'Chosen' : undefined}
+              endIcon={item.id === chosenId ? 'check' : null}
+              onPress={() => choose(item)}
             />
           )}
-        </View>
-        <Loaded query={query}>
-          {subjects => (
-            <List
-              data={subjects}
-              ListEmptyComponent={<NoSubjects searched={query.total !== 0} />}
-              renderItem={({ item }) => (
-                <Row
-                  title={item.code}
-                  subtitle={AFFECTED_SIDE_PHRASES[item.affectedSide]}
-                  tag={item.id === chosenId ? 'Chosen' : undefined}
-                  endIcon={item.id === chosenId ? 'check' : null}
-                  onPress={() => choose(item)}
-                />
-              )}
-            />
-          )}
-        </Loaded>
+        />
       </Sheet>
       {adding && <SubjectSheet onClose={() => setAdding(false)} onSaved={choose} />}
     </>

@@ -84,7 +84,7 @@ export function SubjectSheet({ subject, onClose, onSaved, onDeleted }: Props): R
         control={control}
         name="code"
         label="Code"
-        placeholder="A code, not a name"
+        placeholder="Not a real name"
         autoCapitalize="characters"
         autoCorrect={false}
         autoFocus={!subject}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { gradients, palette, radius, size, space } from '../../config/theme';
 import { useServices } from '../../hooks/useServices';
+import { useNarrow } from '../../hooks/useTextScale';
 import { Icon, type IconName } from './Icon';
 import { Press, type PressProps } from './Press';
 import { Text } from './Text';
@@ -16,6 +17,7 @@ interface Props extends Omit<PressProps, 'children'> {
 
 export function Button({ label, icon, kind = 'quiet', grow, style, ...rest }: Props): ReactNode {
   const { Gradient } = useServices();
+  const narrow = useNarrow();
   const colour = kind === 'main' ? 'ink' : 'text';
   return (
     <Press
@@ -32,7 +34,7 @@ export function Button({ label, icon, kind = 'quiet', grow, style, ...rest }: Pr
       {kind === 'main' && (
         <Gradient colours={gradients.action} direction="right" style={StyleSheet.absoluteFill} />
       )}
-      {icon && <Icon name={icon} size={20} colour={colour} />}
+      {icon && !narrow && <Icon name={icon} size={20} colour={colour} />}
       <Text variant="strong" colour={colour} centred style={styles.label}>
         {label}
       </Text>

@@ -18,7 +18,7 @@ export function Card({ title, aside, style, children, ...rest }: Props): ReactNo
           <Text variant="strong" level={2} style={layout.shrink}>
             {title}
           </Text>
-          {aside}
+          <View style={styles.aside}>{aside}</View>
         </View>
       )}
       {children}
@@ -26,4 +26,7 @@ export function Card({ title, aside, style, children, ...rest }: Props): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: space.lg, gap: space.sm } });
+const styles = StyleSheet.create({
+  aside: { maxWidth: '100%', marginLeft: 'auto' },
+  card: { padding: space.lg, gap: space.sm },
+});

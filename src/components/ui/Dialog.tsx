@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { palette, radius, space } from '../../config/theme';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { palette, radius, space, textGrowth } from '../../config/theme';
+import { useNarrow, useTextScale } from '../../hooks/useTextScale';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -12,37 +13,43 @@ interface Props {
   children: ReactNode;
 }
 
+const WIDTH_POINTS = 400;
+
+/** A long message scrolls, and every button stays in view. */
 export function Dialog({ title, message, onClose, children }: Props): ReactNode {
+  const narrow = useNarrow();
+  const maxWidth = WIDTH_POINTS * useTextScale(textGrowth.bar);
   return (
     <Overlay label={title} place="centre" onClose={onClose}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={styles.dialog}
-        contentContainerStyle={styles.content}
-      >
-        <Text variant="heading" level={2} centred maxFontSizeMultiplier={1.6}>
-          {title}
-        </Text>
-        <Text colour="secondary" centred style={styles.message}>
-          {message}
-        </Text>
-        {children}
-      </ScrollView>
+      <View style={[styles.dialog, { maxWidth, padding: narrow ? space.lg : space.xl }]}>
+        <ScrollView
+          tabIndex={narrow ? 0 : undefined}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.stack}
+        >
+          <Text variant="heading" level={2} centred>
+            {title}
+          </Text>
+          <Text variant={narrow ? 'small' : 'body'} colour="secondary" centred>
+            {message}
+          </Text>
+        </ScrollView>
+        <View style={styles.stack}>{children}</View>
+      </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
-    maxWidth: 400,
     alignSelf: 'center',
+    gap: space.gutter,
     borderRadius: radius.dialog,
     borderWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.raised,
   },
-  content: { gap: space.sm, padding: space.xl },
-  message: { marginBottom: space.md },
+  stack: { gap: space.sm },
 });

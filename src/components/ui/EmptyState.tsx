@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, radius, space } from '../../config/theme';
+import { useNarrow, useTextScale } from '../../hooks/useTextScale';
+import { messageOf } from '../../utils/errors';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -8,17 +10,25 @@ interface Props {
   icon: IconName;
   title: string;
   message?: string;
+  /** Whatever was thrown, in small print for someone who asks for help. */
+  cause?: unknown;
   /** Buttons that lead to the next step. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: Props): ReactNode {
+const LINE_POINTS = 296;
+
+export function EmptyState({ icon, title, message, cause, children }: Props): ReactNode {
+  const narrow = useNarrow();
+  const maxWidth = LINE_POINTS * useTextScale();
   return (
-    <View style={styles.empty}>
-      <View style={styles.disc}>
-        <Icon name={icon} size={32} colour="accent" />
-      </View>
-      <Text variant="header" centred maxFontSizeMultiplier={1.6}>
+    <View style={[styles.empty, { maxWidth }]}>
+      {!narrow && (
+        <View style={styles.disc}>
+          <Icon name={icon} size={32} colour="accent" />
+        </View>
+      )}
+      <Text variant="header" centred>
         {title}
       </Text>
       {message !== undefined && (
@@ -27,6 +37,11 @@ export function EmptyState({ icon, title, message, children }: Props): ReactNode
         </Text>
       )}
       {children ? <View style={styles.actions}>{children}</View> : null}
+      {cause !== undefined && (
+        <Text selectable variant="caption" colour="secondary" centred style={styles.cause}>
+          Details: {messageOf(cause)}
+        </Text>
+      )}
     </View>
   );
 }
@@ -35,11 +50,9 @@ const styles = StyleSheet.create({
   empty: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: 320,
     alignSelf: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    paddingHorizontal: space.md,
     paddingVertical: space.xl,
   },
   disc: {
@@ -49,5 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: palette.card,
   },
+  cause: { marginTop: space.md },
   actions: { gap: space.sm, marginTop: space.md },
 });

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../config/theme';
-import { useShortScreen } from '../../hooks/useShortScreen';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
+import { Spanning } from './Spanning';
 import { Text } from './Text';
 
 export interface HeaderProps {
@@ -17,6 +17,9 @@ export interface HeaderProps {
   glass?: boolean;
 }
 
+const TITLE_POINTS = 296;
+const SUBTITLE_POINTS = 256;
+
 export function Header({
   title,
   subtitle,
@@ -26,7 +29,6 @@ export function Header({
 }: HeaderProps): ReactNode {
   const navigation = useNavigation();
   const root = leading === 'root';
-  const cramped = useShortScreen() && glass;
   return (
     <View style={[layout.row, styles.header]}>
       {!root && (
@@ -38,28 +40,22 @@ export function Header({
         />
       )}
       <View style={root ? styles.rootTitle : layout.fill}>
-        <Text
-          variant={root ? 'title' : 'header'}
-          level={1}
-          centred={!root}
-          numberOfLines={2}
-          maxFontSizeMultiplier={root || cramped ? 1.1 : 1.4}
-        >
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text
-            variant="caption"
-            colour={glass ? 'text' : 'secondary'}
-            centred
-            numberOfLines={cramped ? 1 : 2}
-            maxFontSizeMultiplier={1.3}
-          >
-            {subtitle}
+        <Spanning points={TITLE_POINTS}>
+          <Text variant={root ? 'title' : 'header'} level={1} centred={!root} numberOfLines={2}>
+            {title}
           </Text>
+        </Spanning>
+        {subtitle !== undefined && (
+          <Spanning points={SUBTITLE_POINTS}>
+            <Text variant="caption" colour={glass ? 'text' : 'secondary'} centred numberOfLines={2}>
+              {subtitle}
+            </Text>
+          </Spanning>
         )}
       </View>
-      <View style={[layout.row, styles.actions, root && layout.shrink]}>{actions}</View>
+      <View style={[layout.row, styles.actions, root && layout.shrink]}>
+        <Spanning points={TITLE_POINTS}>{actions}</Spanning>
+      </View>
     </View>
   );
 }

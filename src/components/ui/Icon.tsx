@@ -3,7 +3,8 @@ import {
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
 import type { ReactNode } from 'react';
-import { palette, type Colour } from '../../config/theme';
+import { palette, textGrowth, type Colour } from '../../config/theme';
+import { useTextScale } from '../../hooks/useTextScale';
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -14,5 +15,6 @@ interface Props {
 }
 
 export function Icon({ name, size = 22, colour = 'text' }: Props): ReactNode {
-  return <MaterialDesignIcons name={name} size={size} color={palette[colour]} aria-hidden />;
+  const points = Math.round(size * useTextScale(textGrowth.bar));
+  return <MaterialDesignIcons name={name} size={points} color={palette[colour]} aria-hidden />;
 }

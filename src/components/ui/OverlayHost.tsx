@@ -15,6 +15,7 @@ import { useCell } from '../../hooks/useCell';
 import { useMotionMs } from '../../hooks/useMotionMs';
 import { layout } from './layout';
 import { openOverlays, type OverlayProps } from './Overlay';
+import { Pinned } from './Pinned';
 import { QuestionDialog } from './QuestionDialog';
 import { ToastHost } from './ToastHost';
 import { WorkPill } from './WorkPill';
@@ -68,10 +69,10 @@ function Layers(): ReactNode {
   const overlays = [...useCell(openOverlays)];
   const top = overlays.at(-1)?.[1];
   const floating = (
-    <>
+    <Pinned>
       <WorkPill />
       <ToastHost />
-    </>
+    </Pinned>
   );
   return top ? (
     <Modal

@@ -5,7 +5,7 @@ import { gradients, palette, space } from '../../config/theme';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
 import { useServices } from '../../hooks/useServices';
 import { layout } from './layout';
-import { OnPicture } from './OnPicture';
+import { Pinned } from './Pinned';
 
 /** How much of a picture the controls cover. */
 export interface PictureInsets {
@@ -23,6 +23,8 @@ interface Props {
   minClearHeight?: number;
   /** The controls, on a dark fade. */
   children: ReactNode;
+  /** Stays under the controls when they scroll: the main action. */
+  footer?: ReactNode;
 }
 
 const FADE_HEIGHT = 72;
@@ -33,6 +35,7 @@ export function PictureScreen({
   middle,
   minClearHeight = 56,
   children,
+  footer,
 }: Props): ReactNode {
   const { Gradient } = useServices();
   const paddingTop = useSafeAreaInsets().top;
@@ -40,49 +43,50 @@ export function PictureScreen({
   const [topHeight, setTopHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
   return (
-    <View style={styles.screen}>
-      <View style={StyleSheet.absoluteFill}>
-        {picture({ top: topHeight, bottom: bottomHeight })}
-      </View>
-      <KeyboardAvoidingView behavior="padding" style={[layout.fill, layout.seeThrough]}>
-        <View
-          style={[layout.seeThrough, { paddingTop }]}
-          onLayout={event => setTopHeight(event.nativeEvent.layout.height)}
-        >
-          <Gradient
-            colours={gradients.fadeOut}
-            direction="down"
-            style={[styles.fade, styles.topFade]}
-          />
-          <View style={[layout.column, layout.seeThrough]}>
-            <OnPicture>{top}</OnPicture>
-          </View>
+    <Pinned>
+      <View style={styles.screen}>
+        <View style={StyleSheet.absoluteFill}>
+          {picture({ top: topHeight, bottom: bottomHeight })}
         </View>
-        <View
-          style={[layout.column, layout.seeThrough, styles.middle, { minHeight: minClearHeight }]}
-        >
-          <OnPicture>{middle}</OnPicture>
-        </View>
-        <View
-          style={[layout.shrink, { paddingBottom }]}
-          onLayout={event => setBottomHeight(event.nativeEvent.layout.height)}
-        >
-          <Gradient
-            colours={gradients.fadeIn}
-            stops={[0, FADE_HEIGHT / (FADE_HEIGHT + bottomHeight), 1]}
-            direction="down"
-            style={[styles.fade, styles.bottomFade]}
-          />
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[layout.column, layout.stack]}
+        <KeyboardAvoidingView behavior="padding" style={[layout.fill, layout.seeThrough]}>
+          <View
+            style={[layout.seeThrough, { paddingTop }]}
+            onLayout={event => setTopHeight(event.nativeEvent.layout.height)}
           >
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
-    </View>
+            <Gradient
+              colours={gradients.fadeOut}
+              direction="down"
+              style={[styles.fade, styles.topFade]}
+            />
+            <View style={[layout.column, layout.seeThrough]}>{top}</View>
+          </View>
+          <View
+            style={[layout.column, layout.seeThrough, styles.middle, { minHeight: minClearHeight }]}
+          >
+            {middle}
+          </View>
+          <View
+            style={[layout.shrink, { paddingBottom }]}
+            onLayout={event => setBottomHeight(event.nativeEvent.layout.height)}
+          >
+            <Gradient
+              colours={gradients.fadeIn}
+              stops={[0, FADE_HEIGHT / (FADE_HEIGHT + bottomHeight), 1]}
+              direction="down"
+              style={[styles.fade, styles.bottomFade]}
+            />
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[layout.column, layout.stack]}
+            >
+              {children}
+            </ScrollView>
+            {footer ? <View style={[layout.column, styles.footer]}>{footer}</View> : null}
+          </View>
+        </KeyboardAvoidingView>
+      </View>
+    </Pinned>
   );
 }
 
@@ -95,6 +99,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     justifyContent: 'flex-end',
   },
+  footer: { paddingTop: space.md },
   fade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   topFade: { top: 0, bottom: -space.xxl },
   bottomFade: { top: -FADE_HEIGHT, bottom: 0 },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../config/theme';
+import { useNarrow } from '../../hooks/useTextScale';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 import { Press, type PressProps } from './Press';
@@ -32,10 +33,16 @@ export function Row({
   style,
   ...rest
 }: Props): ReactNode {
+  const narrow = useNarrow();
+  const valueText = value !== undefined && (
+    <Text variant="small" colour="secondary" tabular>
+      {value}
+    </Text>
+  );
   return (
     <View style={[layout.card, styles.card, style]}>
       <Press {...rest} style={[styles.area, action ? styles.beforeAction : null]}>
-        {icon && <Icon name={icon} />}
+        {icon && !narrow && <Icon name={icon} />}
         <View style={layout.fill}>
           <View style={styles.titles}>
             <Text variant="strong" style={layout.shrink}>
@@ -49,15 +56,12 @@ export function Row({
           </View>
           {subtitle !== undefined && (
             <Text variant="small" colour="secondary">
-              {subtitle}
+              {narrow ? subtitle.replaceAll(' · ', '\n') : subtitle}
             </Text>
           )}
+          {narrow && valueText}
         </View>
-        {value !== undefined && (
-          <Text variant="small" colour="secondary" tabular>
-            {value}
-          </Text>
-        )}
+        {!narrow && valueText}
         {endIcon && <Icon name={endIcon} colour={rest['aria-checked'] ? 'text' : 'secondary'} />}
       </Press>
       {action}

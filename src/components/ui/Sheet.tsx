@@ -3,9 +3,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { palette, radius, size, space } from '../../config/theme';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
+import { useTextScale } from '../../hooks/useTextScale';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
 import { Overlay } from './Overlay';
+import { Pinned } from './Pinned';
 import { Text } from './Text';
 
 interface Props {
@@ -19,27 +21,26 @@ interface Props {
   children: ReactNode;
 }
 
+const LIST_HEIGHT_POINTS = 560;
+
 function Panel({ title, onClose, footer, scroll = true, children }: Props): ReactNode {
   const paddingBottom = useBottomSpace();
+  const height = LIST_HEIGHT_POINTS * useTextScale();
   const pullDown = usePanGesture({
     activeOffsetY: space.md,
     onDeactivate: event => event.translationY > size.touch && onClose(),
   });
   return (
-    <View style={[styles.sheet, scroll ? { paddingBottom } : styles.tall]}>
+    <View style={[styles.sheet, scroll ? { paddingBottom } : { height }]}>
       <GestureDetector gesture={pullDown}>
         <View style={layout.column}>
           <View style={styles.handle} />
           <View style={layout.row}>
-            <Text
-              variant="heading"
-              level={2}
-              numberOfLines={3}
-              maxFontSizeMultiplier={1.4}
-              style={layout.fill}
-            >
-              {title}
-            </Text>
+            <Pinned>
+              <Text variant="heading" level={2} numberOfLines={3} style={layout.fill}>
+                {title}
+              </Text>
+            </Pinned>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
         </View>
@@ -56,7 +57,11 @@ function Panel({ title, onClose, footer, scroll = true, children }: Props): Reac
       ) : (
         children
       )}
-      {footer ? <View style={[layout.column, styles.footer]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[layout.column, styles.footer]}>
+          <Pinned>{footer}</Pinned>
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -81,7 +86,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: palette.raised,
   },
-  tall: { height: 560 },
+
   handle: {
     width: 40,
     height: space.xs,

@@ -4,6 +4,7 @@ import { palette, size, space } from '../../config/theme';
 import type { Option } from './ChipGroup';
 import { Icon } from './Icon';
 import { Press } from './Press';
+import { Spanning } from './Spanning';
 import { Text } from './Text';
 
 interface Props<Value> {
@@ -14,32 +15,31 @@ interface Props<Value> {
 }
 
 export function Tabs<Value extends string>({ tabs, value, onChoose }: Props<Value>): ReactNode {
+  const ticked = tabs.some(({ done }) => done !== undefined);
   return (
-    <View role="tablist" style={styles.tabs}>
-      {tabs.map(tab => {
-        const chosen = tab.value === value;
-        return (
-          <Press
-            key={tab.value}
-            haptic
-            role="tab"
-            aria-selected={chosen}
-            aria-label={tab.done ? `${tab.label}, complete` : tab.label}
-            onPress={() => onChoose(tab.value)}
-            style={[styles.tab, chosen && styles.chosen]}
-          >
-            <Text
-              variant="label"
-              colour={chosen ? 'text' : 'secondary'}
-              maxFontSizeMultiplier={1.2}
+    <Spanning points={ticked ? 300 : 268}>
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map(tab => {
+          const chosen = tab.value === value;
+          return (
+            <Press
+              key={tab.value}
+              haptic
+              role="tab"
+              aria-selected={chosen}
+              aria-label={tab.done ? `${tab.label}, complete` : tab.label}
+              onPress={() => onChoose(tab.value)}
+              style={[styles.tab, chosen && styles.chosen]}
             >
-              {tab.label}
-            </Text>
-            {tab.done && <Icon name="check" size={16} colour="success" />}
-          </Press>
-        );
-      })}
-    </View>
+              <Text variant="label" colour={chosen ? 'text' : 'secondary'}>
+                {tab.label}
+              </Text>
+              {tab.done && <Icon name="check" size={16} colour="success" />}
+            </Press>
+          );
+        })}
+      </View>
+    </Spanning>
   );
 }
 

@@ -1,10 +1,12 @@
-import { useContext, type ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { type ReactNode } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { palette, typeScale, type Colour } from '../../config/theme';
-import { TextGrowth } from './OnPicture';
+import { useTextScale } from '../../hooks/useTextScale';
+
+type Variant = keyof typeof typeScale;
 
 interface Props extends TextProps {
-  variant?: keyof typeof typeScale;
+  variant?: Variant;
   colour?: Colour;
   centred?: boolean;
   /** For figures that change or line up. */
@@ -13,22 +15,33 @@ interface Props extends TextProps {
   level?: 1 | 2 | 3;
 }
 
+/** Headings grow less than body text, as the systems' own do, but always stay larger. */
+function grown({ fontSize, lineHeight }: (typeof typeScale)[Variant], scale: number): TextStyle {
+  const base = Math.min(fontSize, typeScale.body.fontSize);
+  const points = base * scale + (fontSize - base) / scale;
+  return { fontSize: points, lineHeight: Math.round((lineHeight * points) / fontSize) };
+}
+
+/** It applies the device's text size itself, so that every platform lays it out alike. */
 export function Text({
   variant = 'body',
   colour = 'text',
   centred,
   tabular,
   level,
+  maxFontSizeMultiplier,
   style,
   ...rest
 }: Props): ReactNode {
+  const scale = useTextScale(maxFontSizeMultiplier ?? undefined);
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      maxFontSizeMultiplier={useContext(TextGrowth)}
+      allowFontScaling={false}
       {...rest}
       style={[
         variants[variant],
+        scale > 1 && grown(typeScale[variant], scale),
         { color: palette[colour] },
         centred && styles.centred,
         tabular && styles.tabular,

@@ -3,6 +3,7 @@ import { useController, type Control, type FieldValues, type Path } from 'react-
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { palette, radius, size, space, typeScale } from '../../config/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTextScale } from '../../hooks/useTextScale';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -15,6 +16,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
 
 export function TextField({ label, error, search, ...rest }: Props): ReactNode {
   useAnnouncement(error);
+  const fontSize = typeScale.body.fontSize * useTextScale();
   return (
     <View style={styles.field}>
       {!search && (
@@ -25,13 +27,14 @@ export function TextField({ label, error, search, ...rest }: Props): ReactNode {
       <TextInput
         aria-label={label}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={search ? 1.6 : 2}
+        allowFontScaling={false}
         placeholderTextColor={palette.secondary}
         selectionColor={palette.accent}
         {...(search && { placeholder: label, autoCorrect: false, enterKeyHint: 'search' })}
         {...rest}
         style={[
           styles.input,
+          { fontSize },
           rest.multiline && styles.multiline,
           search && styles.search,
           error !== undefined && styles.wrong,
@@ -81,7 +84,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.quiet,
     color: palette.text,
     fontFamily: typeScale.body.fontFamily,
-    fontSize: typeScale.body.fontSize,
   },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
   search: { paddingLeft: 42 },

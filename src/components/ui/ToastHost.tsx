@@ -58,6 +58,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: 14,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: palette.track,
     backgroundColor: palette.toast,
     boxShadow: floatingShadow,
     pointerEvents: 'none',

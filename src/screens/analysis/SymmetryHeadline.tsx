@@ -6,6 +6,7 @@ import { Text } from '../../components/ui/Text';
 import { space } from '../../config/theme';
 import { figureText, type Figure } from '../../domain/measures/figure';
 import type { SiteSummary } from '../../domain/measures/ranking';
+import { useNarrow } from '../../hooks/useTextScale';
 
 function remarkOn({ site, balance, weakerSide }: SiteSummary): string {
   if (typeof balance === 'number') {
@@ -41,7 +42,7 @@ function Measure({ name, figure, textAlign }: MeasureProps): ReactNode {
       aria-label={`${name}: ${figureText(figure)}`}
       style={layout.shrink}
     >
-      <Text variant="label" colour="ink">
+      <Text variant="label" colour="ink" style={{ textAlign }}>
         {name}
       </Text>
       <View style={layout.row}>
@@ -59,11 +60,16 @@ function Measure({ name, figure, textAlign }: MeasureProps): ReactNode {
 }
 
 export function SymmetryHeadline({ summary }: { summary: SiteSummary }): ReactNode {
+  const stacked = useNarrow();
   return (
     <HeadlineCard>
-      <View style={[layout.spread, styles.measures]}>
+      <View style={!stacked && styles.measures}>
         <Measure name="Movement balance" figure={summary.balance} textAlign="left" />
-        <Measure name="Symmetry index" figure={summary.symmetryIndex} textAlign="right" />
+        <Measure
+          name="Symmetry index"
+          figure={summary.symmetryIndex}
+          textAlign={stacked ? 'left' : 'right'}
+        />
       </View>
       <Text variant="small" colour="ink">
         {remarkOn(summary)}
@@ -73,7 +79,7 @@ export function SymmetryHeadline({ summary }: { summary: SiteSummary }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  measures: { alignItems: 'flex-start' },
+  measures: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
   // With no width of its own, a reason wraps under its name rather than widen the column.
   figure: { width: 0, flexGrow: 1 },
   reason: { paddingVertical: space.sm },

@@ -25,7 +25,7 @@ export function AssessmentScreen({ navigation, route }: ScreenProps<'Assessment'
     <GuidedSteps assessment={assessment} code={subject.data.code} />
   ) : (
     <Screen title="Assessment" leading="close">
-      <Loaded query={subject} noun="subject">
+      <Loaded query={subject.data ? { ...subject, data: undefined } : subject} noun="subject">
         {() => null}
       </Loaded>
     </Screen>

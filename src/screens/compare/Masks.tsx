@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { MaskView } from '../../components/mask/MaskView';
 import { Badge } from '../../components/ui/Badge';
 import { layout } from '../../components/ui/layout';
-import { space } from '../../config/theme';
+import { space, textGrowth } from '../../config/theme';
 import { LETTERS, type Both } from '../../domain/comparison/choices';
 import type { Take } from '../../domain/take';
 import { useTakeFeed } from '../../hooks/usePlayback';
+import { TextLimit } from '../../hooks/useTextScale';
 import type { Playback } from '../../services/stage/playback';
 
 function Mask({
@@ -22,7 +23,9 @@ function Mask({
   return (
     <View role="group" aria-label={`Mask ${letter}`} style={[layout.card, styles.mask]}>
       <MaskView labelsAt="bottom" feed={feed} facing="viewer" mirrorMode="off" headStill />
-      <Badge glass label={letter} style={styles.letter} />
+      <TextLimit value={textGrowth.overFace}>
+        <Badge glass label={letter} style={styles.letter} />
+      </TextLimit>
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { recordingTitle } from '../../components/recording/describe';
 import { Icon } from '../../components/ui/Icon';
 import { layout } from '../../components/ui/layout';
 import { Press } from '../../components/ui/Press';
 import { Text } from '../../components/ui/Text';
 import { space } from '../../config/theme';
+import { useTextScale } from '../../hooks/useTextScale';
 import type { RecordingWithSubject } from '../../types/model/recording';
 import { formatDateTime } from '../../utils/format';
 import { shortCode } from '../../utils/shortCode';
@@ -19,7 +20,7 @@ interface Props {
 /** Says what A or B is, and opens the choice of another. */
 export function Slot({ letter, recording, onPress }: Props): ReactNode {
   // With large text, A stands above B.
-  const flexBasis = 120 * useWindowDimensions().fontScale;
+  const flexBasis = 120 * useTextScale();
   return (
     <Press
       accessibilityHint="Chooses another"

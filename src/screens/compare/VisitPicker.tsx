@@ -5,8 +5,8 @@ import { SubjectPicker } from '../../components/subject/SubjectPicker';
 import { Chip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { layout } from '../../components/ui/layout';
-import { List } from '../../components/ui/List';
-import { Loaded } from '../../components/ui/Loaded';
+import { LoadedList } from '../../components/ui/LoadedList';
+import { Pinned } from '../../components/ui/Pinned';
 import { Row } from '../../components/ui/Row';
 import { Sheet } from '../../components/ui/Sheet';
 import {
@@ -21,6 +21,7 @@ import { useRecordingsQuery } from '../../store/queries/recordings';
 import { useSubjectQuery } from '../../store/queries/subjects';
 import type { Recording } from '../../types/model/recording';
 import { countOf, formatDateTime, formatDuration } from '../../utils/format';
+import { shortCode } from '../../utils/shortCode';
 
 interface Props {
   letter: string;
@@ -69,28 +70,26 @@ export function VisitPicker({
     <>
       <Sheet title={`Choose ${letter}`} scroll={false} onClose={onClose}>
         <View style={[layout.column, styles.subject]}>
-          <Chip
-            label={`Subject: ${code}`}
-            icon="chevron-down"
-            onPress={() => setChangingSubject(true)}
-          />
-        </View>
-        <Loaded query={query}>
-          {recordings => (
-            <List
-              data={groupVisits(recordings)}
-              keyExtractor={([first]) => first.id}
-              renderItem={({ item }) => renderVisit(item)}
-              ListEmptyComponent={
-                <EmptyState
-                  icon="waveform"
-                  title="Nothing recorded yet"
-                  message="Choose another subject, or record this one from the live screen."
-                />
-              }
+          <Pinned>
+            <Chip
+              label={`Subject: ${shortCode(code)}`}
+              icon="chevron-down"
+              onPress={() => setChangingSubject(true)}
             />
-          )}
-        </Loaded>
+          </Pinned>
+        </View>
+        <LoadedList
+          query={{ ...query, data: query.data && groupVisits(query.data) }}
+          keyExtractor={([first]) => first.id}
+          renderItem={({ item }) => renderVisit(item)}
+          empty={
+            <EmptyState
+              icon="waveform"
+              title="Nothing recorded yet"
+              message="Choose another subject, or record this one from the live screen."
+            />
+          }
+        />
       </Sheet>
       {changingSubject && (
         <SubjectPicker

@@ -8,10 +8,12 @@ import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { gradients, palette, radius, space } from '../../config/theme';
 import { useServices } from '../../hooks/useServices';
+import { useNarrow } from '../../hooks/useTextScale';
 import type { Practice } from '../../types/model/practice';
 
 function DayCapsule({ day, practised }: { day: Date; practised: boolean }): ReactNode {
   const { Gradient } = useServices();
+  const narrow = useNarrow();
   const colour = practised ? 'ink' : 'secondary';
   const name = isToday(day) ? 'Today' : format(day, 'EEEE d MMMM');
   return (
@@ -19,16 +21,16 @@ function DayCapsule({ day, practised }: { day: Date; practised: boolean }): Reac
       accessible
       role="img"
       aria-label={practised ? `${name}: practised` : name}
-      style={styles.capsule}
+      style={[styles.capsule, narrow && styles.wide]}
     >
       {practised && (
         <Gradient colours={gradients.action} direction="down" style={StyleSheet.absoluteFill} />
       )}
       {isToday(day) && <View style={[StyleSheet.absoluteFill, styles.today]} />}
-      <Text variant="small" colour={colour} maxFontSizeMultiplier={1.3}>
+      <Text variant="small" colour={colour}>
         {format(day, 'EEEEE')}
       </Text>
-      <Text variant="strong" colour={practised ? 'ink' : 'text'} maxFontSizeMultiplier={1.3}>
+      <Text variant="strong" colour={practised ? 'ink' : 'text'}>
         {format(day, 'd')}
       </Text>
       <Icon name={practised ? 'check-bold' : 'circle-small'} size={16} colour={colour} />
@@ -59,15 +61,16 @@ export function WeekStrip({
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.xs },
   capsule: {
     flex: 1,
-    maxWidth: 52,
     alignItems: 'center',
     paddingVertical: space.sm,
     borderRadius: radius.pill,
     overflow: 'hidden',
     backgroundColor: palette.card,
   },
+  // Four days to a line.
+  wide: { minWidth: '22%', maxWidth: '24%' },
   today: { borderWidth: 2, borderRadius: radius.pill, borderColor: palette.text },
 });

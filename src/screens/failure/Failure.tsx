@@ -4,9 +4,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { layout } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
-import { space } from '../../config/theme';
+import { space, textGrowth } from '../../config/theme';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
-import { messageOf } from '../../utils/errors';
 
 interface Props {
   title: string;
@@ -20,15 +19,12 @@ export function Failure({ title, message, cause, children }: Props): ReactNode {
   return (
     <SafeAreaView edges={['top']} style={layout.fill}>
       <ScrollView contentContainerStyle={[layout.column, styles.content, { paddingBottom }]}>
-        <Text variant="title" level={1} maxFontSizeMultiplier={1.1}>
+        <Text variant="title" level={1} maxFontSizeMultiplier={textGrowth.bar}>
           Mimetry
         </Text>
-        <EmptyState icon="alert-circle-outline" title={title} message={message}>
+        <EmptyState icon="alert-circle-outline" title={title} message={message} cause={cause}>
           {children}
         </EmptyState>
-        <Text selectable variant="small" colour="secondary" centred>
-          {messageOf(cause)}
-        </Text>
       </ScrollView>
     </SafeAreaView>
   );

@@ -12,6 +12,7 @@ import { NON_AFFILIATION } from '../../domain/statements';
 import { SECTIONS, SECTION_KEYS } from '../../domain/sunnybrook/form';
 import { nextUnscored, type GradingDraft } from '../../domain/sunnybrook/grading';
 import { unscoredCount } from '../../domain/sunnybrook/scores';
+import { useTextRoom } from '../../hooks/useTextScale';
 import type { Recording } from '../../types/model/recording';
 import type { Subject } from '../../types/model/subject';
 import { shortCode } from '../../utils/shortCode';
@@ -55,8 +56,8 @@ export function GradingForm({ subject, recordings, draft, gradingId }: Props): R
 
   return (
     <Screen
-      title={GRADING_TITLE}
-      subtitle={side ? `${SIDE_NAMES[side]} side · ${shortCode(subject.code)}` : subject.code}
+      title={useTextRoom() < 340 ? 'Sunnybrook' : GRADING_TITLE}
+      subtitle={`${side ? `${SIDE_NAMES[side]} side · ` : ''}${shortCode(subject.code)}`}
       leading="close"
       actions={
         <IconButton

@@ -37,16 +37,10 @@ export function Tally({
         aria-label={`${sum}. ${outcome}`}
         style={[layout.row, styles.tally]}
       >
-        <Text
-          variant="caption"
-          colour="secondary"
-          tabular
-          maxFontSizeMultiplier={1.5}
-          style={layout.fill}
-        >
+        <Text variant="caption" colour="secondary" tabular style={layout.fill}>
           {sum}
         </Text>
-        <Text variant={composite ? 'title' : 'label'} tabular maxFontSizeMultiplier={1.5}>
+        <Text variant={composite ? 'title' : 'label'} tabular>
           {composite ?? toScore}
         </Text>
       </View>

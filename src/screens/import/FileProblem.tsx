@@ -42,7 +42,7 @@ function RateForm({
         name="rateHz"
         label={label}
         inputMode="decimal"
-        placeholder="For example, 30"
+        placeholder="Such as 30"
         onSubmitEditing={() => submit()}
       />
       <Button label="Use this rate" onPress={submit} />

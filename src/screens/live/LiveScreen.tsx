@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { CaptureGate } from '../../components/capture/CaptureGate';
 import { FaceHint } from '../../components/capture/FaceHint';
 import { LivePicture } from '../../components/capture/LivePicture';
@@ -10,10 +9,10 @@ import { Button, ButtonRow } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
 import type { IconName } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
-import { OnPicture } from '../../components/ui/OnPicture';
 import { PictureScreen } from '../../components/ui/PictureScreen';
+import { Spanning } from '../../components/ui/Spanning';
 import { useLiveFace } from '../../hooks/useLiveFace';
-import { useShortScreen } from '../../hooks/useShortScreen';
+import { useTextRoom } from '../../hooks/useTextScale';
 import { useAppSelector } from '../../store/hooks';
 import { PreviewBar } from './PreviewBar';
 import { Welcome } from './Welcome';
@@ -23,10 +22,39 @@ export function LiveScreen(): ReactNode {
   const { status } = useLiveFace();
   const welcomed = useAppSelector(state => state.preferences.welcomed);
   const subjectId = useAppSelector(state => state.activeSubject.id);
-  const short = useShortScreen();
-  const roomy = useWindowDimensions().width >= 380;
+  const roomy = useTextRoom() >= 380;
   const icon = (name: IconName): IconName | undefined => (roomy ? name : undefined);
+  const mustAsk = status === 'undetermined';
   const readOnly = status === 'unsupported' || status === 'denied';
+  const actions = (
+    <Spanning points={236}>
+      <ButtonRow>
+        <Button
+          icon={icon('drama-masks')}
+          label="Mask"
+          aria-label="Mask settings"
+          grow={1}
+          onPress={() => navigate('MaskSettings')}
+        />
+        <Button
+          kind={readOnly || mustAsk ? 'quiet' : 'main'}
+          icon={icon('record-circle')}
+          label="Record"
+          grow={2}
+          disabled={readOnly}
+          onPress={() => navigate('Record')}
+        />
+        <Button
+          icon={icon('flower-tulip-outline')}
+          label="Practise"
+          grow={1}
+          disabled={readOnly}
+          onPress={() => navigate('Practice')}
+        />
+      </ButtonRow>
+    </Spanning>
+  );
+
   return (
     <PictureScreen
       picture={insets => <LivePicture insets={insets} />}
@@ -51,41 +79,17 @@ export function LiveScreen(): ReactNode {
         </>
       }
       middle={<FaceHint />}
+      // Until the camera has been asked for, that button is the one to keep in view.
+      footer={!mustAsk && actions}
     >
       {!welcomed && <Welcome />}
-      {(welcomed || status !== 'undetermined') && (
+      {(welcomed || !mustAsk) && (
         <CaptureGate canRetake subjectId={subjectId}>
-          <OnPicture>
-            <PreviewBar />
-          </OnPicture>
+          <PreviewBar />
         </CaptureGate>
       )}
-      <OnPicture when={short}>
-        <ButtonRow>
-          <Button
-            icon={icon('drama-masks')}
-            label="Mask"
-            aria-label="Mask settings"
-            grow={1}
-            onPress={() => navigate('MaskSettings')}
-          />
-          <Button
-            kind={readOnly || status === 'undetermined' ? 'quiet' : 'main'}
-            icon={icon('record-circle')}
-            label="Record"
-            grow={2}
-            disabled={readOnly}
-            onPress={() => navigate('Record')}
-          />
-          <Button
-            icon={icon('flower-tulip-outline')}
-            label="Practise"
-            grow={1}
-            disabled={readOnly}
-            onPress={() => navigate('Practice')}
-          />
-        </ButtonRow>
-      </OnPicture>
+
+      {mustAsk && actions}
     </PictureScreen>
   );
 }

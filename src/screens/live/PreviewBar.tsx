@@ -11,6 +11,7 @@ import { isMeasured } from '../../domain/take';
 import { useFeedValue } from '../../hooks/useFeedValue';
 import { useLiveFace } from '../../hooks/useLiveFace';
 import { useServices } from '../../hooks/useServices';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { maskChanged } from '../../store/slices/mask';
 
@@ -22,6 +23,8 @@ function Reading({ location }: { location: Location }): ReactNode {
   const figure = useFeedValue(useLiveFace().feed, frame =>
     frame[TRACKED] ? frame[location.index].toFixed(2) : null,
   );
+  // As wide without a face as with one, so that nothing beside it moves.
+  const minWidth = 8 + 38 * useTextScale();
   return (
     <View
       accessible
@@ -32,7 +35,7 @@ function Reading({ location }: { location: Location }): ReactNode {
       aria-valuenow={Math.round(100 * Number(figure ?? 0))}
       aria-valuetext={figure ?? 'No face found'}
     >
-      <Text variant="heading" tabular>
+      <Text variant="heading" tabular style={[styles.figure, { minWidth }]}>
         {figure ?? '–'}
       </Text>
     </View>
@@ -94,5 +97,6 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     paddingBottom: space.lg,
   },
+  figure: { textAlign: 'right' },
   top: { justifyContent: 'space-between' },
 });

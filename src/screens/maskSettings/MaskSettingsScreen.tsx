@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/ui/IconButton';
 import { layout } from '../../components/ui/layout';
+import { Pinned } from '../../components/ui/Pinned';
 import { Text } from '../../components/ui/Text';
 import { palette, radius, space } from '../../config/theme';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
@@ -24,9 +25,11 @@ export function MaskSettingsScreen({ route, navigation }: ScreenProps<'MaskSetti
       </View>
       <View style={styles.sheet}>
         <View style={[layout.column, layout.row, styles.header]}>
-          <Text variant="heading" level={1} maxFontSizeMultiplier={1.4} style={layout.fill}>
-            Mask settings
-          </Text>
+          <Pinned>
+            <Text variant="heading" level={1} style={layout.fill}>
+              Mask settings
+            </Text>
+          </Pinned>
           <IconButton
             icon="close"
             label="Close"

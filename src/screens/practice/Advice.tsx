@@ -6,6 +6,7 @@ import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { AFFECTED_SIDE_PHRASES } from '../../domain/subject';
+import { useNarrow } from '../../hooks/useTextScale';
 import type { AffectedSide } from '../../types/model/subject';
 import { SideCheckButton } from './SideCheckButton';
 
@@ -29,6 +30,7 @@ interface Props {
 }
 
 export function Advice({ affectedSide, onChangeSide, onStart }: Props): ReactNode {
+  const narrow = useNarrow();
   return (
     <Screen
       title="Before you begin"
@@ -41,7 +43,7 @@ export function Advice({ affectedSide, onChangeSide, onStart }: Props): ReactNod
       }
     >
       {POINTS.map(([icon, title, text]) => (
-        <Card key={icon} title={title} aside={<Icon name={icon} colour="accent" />}>
+        <Card key={icon} title={title} aside={!narrow && <Icon name={icon} colour="accent" />}>
           <Text>{text}</Text>
         </Card>
       ))}

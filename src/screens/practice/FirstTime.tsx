@@ -12,6 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { subjectActivated } from '../../store/slices/activeSubject';
 import { practiceChanged } from '../../store/slices/practice';
 import { AFFECTED_SIDES, type AffectedSide, type Subject } from '../../types/model/subject';
+import { shortCode } from '../../utils/shortCode';
 import { Advice } from './Advice';
 import { SideCheckButton } from './SideCheckButton';
 
@@ -55,7 +56,7 @@ export function FirstTime({
   }
   return (
     <Screen title="Practice" leading="close" footer={advised && <SideCheckButton />}>
-      <Text variant="title" level={2} maxFontSizeMultiplier={1.4}>
+      <Text variant="title" level={2}>
         Which side of your face is affected?
       </Text>
       <Text colour="secondary">
@@ -66,7 +67,7 @@ export function FirstTime({
         <Card>
           <ChipGroup<string>
             label="Who is practising?"
-            options={[active.code, OWN_CODE].map(value => ({ value, label: value }))}
+            options={[active.code, OWN_CODE].map(value => ({ value, label: shortCode(value) }))}
             value={code}
             onChoose={setCode}
           />

@@ -6,7 +6,7 @@ import { palette, radius, space } from '../../config/theme';
 export function RepetitionDots({ counted, total }: { counted: number; total: number }): ReactNode {
   return (
     <View accessible role="img" aria-label={`${counted} of ${total} done`} style={styles.counter}>
-      <Text variant="strong" tabular maxFontSizeMultiplier={1.3}>
+      <Text variant="strong" tabular>
         {counted} of {total}
       </Text>
       <View style={styles.dots}>

@@ -9,7 +9,7 @@ export function SideCheckButton(): ReactNode {
   return (
     offer && (
       <>
-        <Text variant="small" colour="secondary" centred maxFontSizeMultiplier={1.15}>
+        <Text variant="small" colour="secondary" centred>
           Some cameras swap left and right.
         </Text>
         <Button label="Check sides first" onPress={offer.accept} />

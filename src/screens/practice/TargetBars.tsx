@@ -10,6 +10,7 @@ import { SIDES, SIDE_NAMES, type BySide } from '../../domain/locations';
 import type { Level } from '../../domain/practice/liveMovement';
 import type { TrackerProfile } from '../../domain/take';
 import { useFeedValue } from '../../hooks/useFeedValue';
+import { useShortScreen } from '../../hooks/useShortScreen';
 import type { FrameFeed } from '../../services/tracking/faceTracker';
 import type { Exercise } from '../../types/model/practice';
 
@@ -59,6 +60,7 @@ export function TargetBars({
   feed,
   tracker,
 }: Props): ReactNode {
+  const short = useShortScreen();
   if (!movingChannels(expression, tracker)) {
     return (
       <Text colour="secondary" centred>
@@ -75,7 +77,7 @@ export function TargetBars({
       <View style={styles.columns}>
         <View aria-hidden style={styles.column}>
           {bars.map(({ label, colour }) => (
-            <Text key={label} variant="strong" colour={colour} maxFontSizeMultiplier={1.4}>
+            <Text key={label} variant="strong" colour={colour}>
               {label}
             </Text>
           ))}
@@ -87,7 +89,7 @@ export function TargetBars({
           <View style={styles.target} />
         </View>
       </View>
-      <Text variant="small" colour="secondary" centred maxFontSizeMultiplier={1.25}>
+      <Text variant={short ? 'caption' : 'small'} colour="secondary" centred>
         {isCoupled(expression, tracker)
           ? `If the bars match, ${WITHHELD_WORDS.coupled}`
           : 'The white line is far enough'}

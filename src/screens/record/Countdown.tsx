@@ -23,7 +23,7 @@ export function Countdown({ onDone }: { onDone(): void }): ReactNode {
   }, []);
   return (
     <View role="alert" style={styles.disc}>
-      <Text variant="figure" tabular maxFontSizeMultiplier={1.5}>
+      <Text variant="figure" tabular>
         {left}
       </Text>
     </View>

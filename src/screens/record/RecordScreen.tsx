@@ -8,7 +8,6 @@ import { TaskField } from '../../components/recording/TaskField';
 import { ActiveSubjectPill } from '../../components/subject/ActiveSubjectPill';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
-import { OnPicture } from '../../components/ui/OnPicture';
 import { PictureScreen } from '../../components/ui/PictureScreen';
 import { useActiveSubject } from '../../hooks/useActiveSubject';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -16,7 +15,6 @@ import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLiveFace } from '../../hooks/useLiveFace';
 import { useRecorder } from '../../hooks/useRecorder';
-import { useShortScreen } from '../../hooks/useShortScreen';
 import type { Recording } from '../../types/model/recording';
 import type { ScreenProps } from '../../types/navigation';
 import type { Question } from '../../utils/ask';
@@ -39,7 +37,6 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
   const [phase, setPhase] = useState<'setup' | 'countdown' | 'capture' | 'saving'>('setup');
   const recorder = useRecorder(finish);
   const allowLeaving = useLeaveGuard(phase === 'capture', DISCARD, recorder.discard);
-  const short = useShortScreen();
   const taskLabel = task.trim() || null;
   useAnnouncement(phase === 'capture' ? 'Recording' : null);
   useKeepAwake(phase !== 'setup');
@@ -94,7 +91,7 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
       }
     >
       {phase === 'setup' ? (
-        <OnPicture when={short}>
+        <>
           <ActiveSubjectPill wide />
           <TaskField value={task} onChange={setTask} />
           <CaptureGate recording canRetake subjectId={subject?.id ?? null}>
@@ -106,7 +103,7 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
               onPress={() => setPhase('countdown')}
             />
           </CaptureGate>
-        </OnPicture>
+        </>
       ) : (
         <ButtonRow>
           <Button

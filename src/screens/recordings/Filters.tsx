@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactNode } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { recordingTitle } from '../../components/recording/describe';
 import { SubjectPicker } from '../../components/subject/SubjectPicker';
 import { Chip } from '../../components/ui/Chip';
@@ -9,10 +9,12 @@ import { layout } from '../../components/ui/layout';
 import { List } from '../../components/ui/List';
 import { Row } from '../../components/ui/Row';
 import { Sheet } from '../../components/ui/Sheet';
+import { useTextRoom } from '../../hooks/useTextScale';
 import type { RecordingFilter } from '../../services/database/recordings';
 import { useTaskLabelsQuery } from '../../store/queries/recordings';
 import { useSubjectQuery } from '../../store/queries/subjects';
 import { formatDay } from '../../utils/format';
+import { shortCode } from '../../utils/shortCode';
 import { DateRangeSheet } from './DateRangeSheet';
 
 interface Props {
@@ -38,7 +40,7 @@ export function Filters({ filter, onChange, onSelect }: Props): ReactNode {
   const { subjectId, taskLabel, from, to } = filter;
   const subject = useSubjectQuery(subjectId ?? skipToken).currentData;
   const [open, setOpen] = useState<Kind>();
-  const roomy = useWindowDimensions().width >= 380;
+  const roomy = useTextRoom() >= 380;
   const close = (): void => setOpen(undefined);
 
   function narrow(change: RecordingFilter): void {
@@ -67,7 +69,9 @@ export function Filters({ filter, onChange, onSelect }: Props): ReactNode {
 
   return (
     <ChipRow>
-      {chip('Subject', subjectId && (subject?.code ?? 'Subject'), { subjectId: undefined })}
+      {chip('Subject', subjectId && shortCode(subject?.code ?? 'Subject'), {
+        subjectId: undefined,
+      })}
       {chip('Task', taskLabel === undefined ? undefined : recordingTitle({ taskLabel }), {
         taskLabel: undefined,
       })}

@@ -3,11 +3,10 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Sparkline } from '../../components/charts/Sparkline';
 import { MaskView } from '../../components/mask/MaskView';
 import { Transport } from '../../components/mask/Transport';
-import { recordingSubtitle, recordingTitle } from '../../components/recording/describe';
+import { briefSubtitle, recordingTitle } from '../../components/recording/describe';
 import { RecordingFacts } from '../../components/recording/RecordingFacts';
 import { Header } from '../../components/ui/Header';
 import { IconButton } from '../../components/ui/IconButton';
-import { OnPicture } from '../../components/ui/OnPicture';
 import { PictureScreen } from '../../components/ui/PictureScreen';
 import { siteForTask } from '../../domain/measures/sites';
 import { FRONT_VIEW } from '../../domain/orbit';
@@ -19,7 +18,6 @@ import { useShortScreen } from '../../hooks/useShortScreen';
 import type { OpenedTake } from '../../services/database/takes';
 import type { RootStackParamList } from '../../types/navigation';
 import { createCell } from '../../utils/cell';
-import { shortCode } from '../../utils/shortCode';
 import { ChartKey } from './ChartKey';
 import { GapSign } from './GapSign';
 import { HeatKey } from './HeatKey';
@@ -78,14 +76,14 @@ export function Player({ recording, take, atMs, raw, fromGrading }: Props): Reac
         <Header
           glass
           title={recordingTitle(recording)}
-          subtitle={recordingSubtitle({
-            ...recording,
-            subjectCode: shortCode(recording.subjectCode),
-          })}
+          subtitle={briefSubtitle(recording)}
           actions={
             <IconButton glass icon="drama-masks" label="Mask settings" onPress={openSettings} />
           }
         />
+      }
+      footer={
+        <NextSteps recording={recording} offerGrading={!fromGrading} onEdit={playback.pause} />
       }
       middle={
         <>
@@ -94,17 +92,12 @@ export function Player({ recording, take, atMs, raw, fromGrading }: Props): Reac
         </>
       }
     >
-      <OnPicture>
-        {options.heatMap && <HeatKey />}
-        {options.orbitButtons && <OrbitButtons orbit={orbit} />}
-        <Transport playback={playback} take={take} caption={<ChartKey site={site} />}>
-          <Sparkline take={take} indices={site.indices} />
-        </Transport>
-        {!(short && uneventful) && <RecordingFacts recording={recording} take={take} />}
-      </OnPicture>
-      <OnPicture when={short}>
-        <NextSteps recording={recording} offerGrading={!fromGrading} onEdit={playback.pause} />
-      </OnPicture>
+      {options.heatMap && <HeatKey />}
+      {options.orbitButtons && <OrbitButtons orbit={orbit} />}
+      <Transport playback={playback} take={take} caption={<ChartKey site={site} />}>
+        <Sparkline take={take} indices={site.indices} />
+      </Transport>
+      {!(short && uneventful) && <RecordingFacts recording={recording} take={take} />}
     </PictureScreen>
   );
 }

@@ -81,7 +81,7 @@ export function SideCheckResult({ findings, onRepeat }: Props): ReactNode {
 
   return (
     <Screen leading="close" title="Side check" footer={footer}>
-      <Text variant="title" level={2} maxFontSizeMultiplier={1.4}>
+      <Text variant="title" level={2}>
         {title}
       </Text>
       <Text colour="secondary">{message}</Text>

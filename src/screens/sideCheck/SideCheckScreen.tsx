@@ -5,7 +5,6 @@ import { CueWords } from '../../components/guide/CueWords';
 import { VoiceButton } from '../../components/guide/VoiceButton';
 import { Button } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
-import { OnPicture } from '../../components/ui/OnPicture';
 import { PictureScreen } from '../../components/ui/PictureScreen';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
@@ -13,7 +12,6 @@ import { MOVES, movesFor } from '../../domain/sideCheck/moves';
 import { TRIES } from '../../domain/sideCheck/trial';
 import { useLiveFace } from '../../hooks/useLiveFace';
 import { useServices } from '../../hooks/useServices';
-import { useShortScreen } from '../../hooks/useShortScreen';
 import { MoveSketch } from './MoveSketch';
 import { SideCheckResult } from './SideCheckResult';
 import { useTrials, type Moment } from './useTrials';
@@ -32,7 +30,6 @@ function wordsFor({ move, phase }: Moment): { call: string; detail: string } {
 export function SideCheckScreen(): ReactNode {
   const { tracker, CameraView } = useServices();
   const { status } = useLiveFace();
-  const short = useShortScreen();
   const moves = movesFor(tracker.profile);
   const { waiting, moment, findings, start, repeat } = useTrials(moves);
   if (waiting.length === 0) {
@@ -61,19 +58,17 @@ export function SideCheckScreen(): ReactNode {
           />
         </>
       ) : (
-        <OnPicture when={short}>
-          <CaptureGate canRetake subjectId={null}>
-            <Text variant="heading" level={2} centred>
-              Check left and right
-            </Text>
-            <Text variant="small" colour="secondary" centred>
-              {doneCount > 0
-                ? 'Face the camera in good light. Use your own left, and hold each movement until the next cue.'
-                : 'This needs someone who can move both sides of their face. Follow the cues, always on your own left. It takes under a minute, and nothing is recorded.'}
-            </Text>
-            <Button kind="main" icon="swap-horizontal" label="Start the check" onPress={start} />
-          </CaptureGate>
-        </OnPicture>
+        <CaptureGate canRetake subjectId={null}>
+          <Text variant="heading" level={2} centred>
+            Check left and right
+          </Text>
+          <Text variant="small" colour="secondary" centred>
+            {doneCount > 0
+              ? 'Face the camera in good light. Use your own left, and hold each movement until the next cue.'
+              : 'This needs someone who can move both sides of their face. Follow the cues, always on your own left. It takes under a minute, and nothing is recorded.'}
+          </Text>
+          <Button kind="main" icon="swap-horizontal" label="Start the check" onPress={start} />
+        </CaptureGate>
       )}
     </PictureScreen>
   );

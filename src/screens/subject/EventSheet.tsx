@@ -69,7 +69,7 @@ export function EventSheet({ event, onClose }: { event: EventDraft; onClose(): v
         control={control}
         name="note"
         label="Note"
-        placeholder={kind.value === 'other' ? 'Say what happened' : 'Optional'}
+        placeholder={kind.value === 'other' ? 'Required' : 'Optional'}
       />
     </FormSheet>
   );

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Icon } from '../../components/ui/Icon';
 import { layout } from '../../components/ui/layout';
-import { List } from '../../components/ui/List';
-import { Loaded } from '../../components/ui/Loaded';
+import { LoadedList } from '../../components/ui/LoadedList';
 import { Press } from '../../components/ui/Press';
 import { Text } from '../../components/ui/Text';
 import { space } from '../../config/theme';
@@ -46,21 +45,17 @@ function GradingRow({ grading }: { grading: Grading }): ReactNode {
 export function GradingList({ subjectId }: { subjectId: string }): ReactNode {
   const query = useGradingsQuery(subjectId);
   return (
-    <Loaded query={query}>
-      {gradings => (
-        <List
-          data={[...gradings].reverse()}
-          renderItem={({ item }) => <GradingRow grading={item} />}
-          ListEmptyComponent={
-            <EmptyState
-              icon="clipboard-check-outline"
-              title="No gradings yet"
-              message="Score the face on the Sunnybrook form, in person or from a recording."
-            />
-          }
+    <LoadedList
+      query={{ ...query, data: query.data?.slice().reverse() }}
+      renderItem={({ item }) => <GradingRow grading={item} />}
+      empty={
+        <EmptyState
+          icon="clipboard-check-outline"
+          title="No gradings yet"
+          message="Score the face on the Sunnybrook form, in person or from a recording."
         />
-      )}
-    </Loaded>
+      }
+    />
   );
 }
 

@@ -7,10 +7,11 @@ import { layout } from '../../components/ui/layout';
 import { Select } from '../../components/ui/Select';
 import { Text } from '../../components/ui/Text';
 import { space } from '../../config/theme';
+import { SIDES } from '../../domain/locations';
 import { signedText } from '../../domain/measures/figure';
 import { datesOf, eventMarks, gradingSeries } from '../../domain/progress/trends';
 import { SECTIONS, SECTION_KEYS } from '../../domain/sunnybrook/form';
-import { describeSum, formatScore } from '../../domain/sunnybrook/scores';
+import { describeSum, formatScore, type Totals } from '../../domain/sunnybrook/scores';
 import type { SubjectEvent } from '../../types/model/event';
 import type { Grading } from '../../types/model/grading';
 import { formatDate } from '../../utils/format';
@@ -24,6 +25,25 @@ const TOTALS = [
   })),
 ];
 
+/** One side's latest score, and its change since that side's first. */
+function Headline({ gradings, total }: { gradings: Grading[]; total: keyof Totals }): ReactNode {
+  const [first] = gradings;
+  const latest = gradings.at(-1);
+  if (!latest) {
+    return null;
+  }
+  const change = `${signedText(latest[total] - first[total], 0)} since ${formatDate(first.gradedAt)}`;
+  return (
+    <View style={layout.spread}>
+      <Text variant="figure" tabular>
+        {formatScore(latest[total])}
+        <Text variant="small" colour="secondary">{` ${latest.gradedSide} side`}</Text>
+      </Text>
+      <Badge label={first === latest ? formatDate(latest.gradedAt) : change} />
+    </View>
+  );
+}
+
 export function GradingTrend({
   gradings,
   events,
@@ -35,8 +55,6 @@ export function GradingTrend({
   const { label, range } = TOTALS.find(({ value }) => value === total)!;
   const series = gradingSeries(gradings, total);
   const latest = gradings[gradings.length - 1];
-  const first = gradings.find(({ gradedSide }) => gradedSide === latest.gradedSide)!;
-  const change = `${signedText(latest[total] - first[total], 0)} since ${formatDate(first.gradedAt)}`;
   return (
     <Card style={styles.card}>
       <View>
@@ -50,13 +68,13 @@ export function GradingTrend({
             {label}
           </Text>
         </Select>
-        <View style={layout.spread}>
-          <Text variant="figure" tabular>
-            {formatScore(latest[total])}
-            <Text variant="small" colour="secondary">{` ${latest.gradedSide} side`}</Text>
-          </Text>
-          <Badge label={first === latest ? formatDate(latest.gradedAt) : change} />
-        </View>
+        {SIDES.map(side => (
+          <Headline
+            key={side}
+            total={total}
+            gradings={gradings.filter(({ gradedSide }) => gradedSide === side)}
+          />
+        ))}
       </View>
       {gradings.length > 1 ? (
         <TrendChart

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Row';
 import { gradingsAt, type History } from '../../domain/progress/visits';
 import { formatScore } from '../../domain/sunnybrook/scores';
@@ -50,12 +51,7 @@ export function VisitList({
               action={
                 canTrack &&
                 visit.finishedAt === null && (
-                  <Button
-                    kind="plain"
-                    label="Resume"
-                    aria-label={`Resume ${title}`}
-                    onPress={resume}
-                  />
+                  <IconButton icon="play" label={`Resume ${title}`} onPress={resume} />
                 )
               }
             />

@@ -4,8 +4,7 @@ import { NoSubjects } from '../../components/subject/SubjectPicker';
 import { SubjectSheet } from '../../components/subject/SubjectSheet';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
-import { List } from '../../components/ui/List';
-import { Loaded } from '../../components/ui/Loaded';
+import { LoadedList } from '../../components/ui/LoadedList';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { TextField } from '../../components/ui/TextField';
@@ -42,22 +41,19 @@ export function SubjectsScreen(): ReactNode {
       }
       footer={query.total === 0 && <Button kind="main" {...add} />}
     >
-      <Loaded query={query}>
-        {subjects => (
-          <List
-            data={subjects}
-            ListEmptyComponent={<NoSubjects searched={some} />}
-            renderItem={({ item }) => (
-              <Row
-                title={item.code}
-                subtitle={`${AFFECTED_SIDE_PHRASES[item.affectedSide]} · ${countOf(item.recordingCount, 'recording')}`}
-                tag={item.id === activeId ? 'Active' : undefined}
-                onPress={() => navigation.navigate('Subject', { subjectId: item.id })}
-              />
-            )}
+      <LoadedList
+        query={query}
+        empty={<NoSubjects searched={some} />}
+        renderItem={({ item }) => (
+          <Row
+            title={item.code}
+            subtitle={`${AFFECTED_SIDE_PHRASES[item.affectedSide]} · ${countOf(item.recordingCount, 'recording')}`}
+            tag={item.id === activeId ? 'Active' : undefined}
+            onPress={() => navigation.navigate('Subject', { subjectId: item.id })}
           />
         )}
-      </Loaded>
+      />
+
       {adding && <SubjectSheet onClose={() => setAdding(false)} onSaved={() => setSearch('')} />}
     </Screen>
   );

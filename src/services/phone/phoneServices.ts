@@ -1,5 +1,5 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, useWindowDimensions } from 'react-native';
 import { getDeviceId, getModel, getVersion } from 'react-native-device-info';
 import Haptics from 'react-native-haptic-feedback';
 import NativeFaceTracker from '../../../specs/NativeFaceTracker';
@@ -33,6 +33,7 @@ export function phoneServices(): Services {
     openSql,
     files: phoneFiles,
     speech: phoneSpeech,
+    useTextScale: () => useWindowDimensions().fontScale,
     haptic: kind => Haptics.trigger(HAPTICS[kind]),
     setKeepAwake: awake => (awake ? activateKeepAwake() : deactivateKeepAwake()),
     openSettings: () => Linking.openSettings().catch(toast.error),
