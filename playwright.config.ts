@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { tourOn } from './test/e2e/tour/devices';
 import { chromiumOptions } from './test/support/chromium';
 
 const port = Number(process.env.MIMETRY_TEST_PORT ?? 4179);
@@ -21,6 +22,11 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: chromiumOptions(),
   },
+  projects: [
+    { name: 'app', testIgnore: 'tour/*' },
+    tourOn('phone', 1, { audited: true }),
+    tourOn('small', 2),
+  ],
   webServer: {
     command: `npm run -s build:web && vite preview --config dev/vite.config.mts --strictPort --port ${port}`,
     port,

@@ -1,4 +1,4 @@
-import { audit, enter, hasFocus, tabTo } from './a11ySteps';
+import { enter, hasFocus, tabTo } from './a11ySteps';
 import { expect, test } from './app';
 
 test('a subject is added, recorded, replayed, analysed and exported by keyboard @a11y', async ({
@@ -79,9 +79,9 @@ test('a sheet, and a dialog over it, take the focus, hold it and give it back @a
   await enter(app.button('Subject: P-001'), app.button('Add subject'));
   await expect(page.getByRole('textbox', { name: 'Code' })).toBeFocused();
   await page.keyboard.type('P-001\n');
-  await audit(app, page.getByRole('alert'));
+  await expect(page.getByRole('alert')).toBeVisible();
   await page.keyboard.press('Escape');
-  await audit(app, app.button('Discard'));
+
   await enter(app.button('Discard'));
   await expect(app.button('Add subject')).toBeFocused();
   await enter(app.button('Close'));

@@ -1,11 +1,8 @@
 import axe from 'axe-core';
-import { expect, type Locator } from '@playwright/test';
-import type { AppDriver } from './driver';
+import { expect, type Locator, type Page } from '@playwright/test';
 
-/** Once these words or this part are shown, axe must find nothing wrong, with no rule turned off. */
-export async function audit(app: AppDriver, shown: string | RegExp | Locator) {
-  const { page } = app;
-  await (typeof shown === 'string' || shown instanceof RegExp ? app.text(shown) : shown).waitFor();
+/** axe must find nothing wrong on the screen, with no rule turned off. */
+export async function audit(page: Page, where: string) {
   if (!(await page.evaluate(() => 'axe' in window))) {
     await page.evaluate(axe.source);
   }
@@ -16,7 +13,7 @@ export async function audit(app: AppDriver, shown: string | RegExp | Locator) {
       nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
     );
   });
-  expect.soft(found, `axe, at ${shown}`).toEqual([]);
+  expect.soft(found, `axe, at ${where}`).toEqual([]);
 }
 
 export const hasFocus = (part: Locator) =>
@@ -37,20 +34,4 @@ export async function enter(...controls: Locator[]) {
     await tabTo(control);
     await control.page().keyboard.press('Enter');
   }
-}
-
-/** Opens a sheet or dialog, which must pass axe and take the focus, and closes it with Escape. */
-export async function auditOverlay(
-  app: AppDriver,
-  opener: string | RegExp,
-  title: string | RegExp,
-  whileOpen?: () => Promise<unknown>,
-) {
-  const overlay = app.page.getByRole('dialog', { name: title, exact: true });
-  await app.button(opener).first().click();
-  await audit(app, overlay);
-  expect(await hasFocus(overlay), `${title} takes the focus`).toBe(true);
-  await whileOpen?.();
-  await app.page.keyboard.press('Escape');
-  await expect(overlay).toBeHidden();
 }

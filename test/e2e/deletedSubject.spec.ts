@@ -1,23 +1,7 @@
-import type { Page } from '@playwright/test';
 import { expect, test } from './app';
 import type { AppDriver } from './driver';
 import { option } from './gradingSteps';
-
-/** A slow disk: the write that deletes a subject waits until it is let through. */
-async function holdDeletion(page: Page) {
-  await page.evaluate(() => {
-    const { postMessage } = Worker.prototype;
-    Worker.prototype.postMessage = function (message) {
-      const send = () => postMessage.call(this, message);
-      if (JSON.stringify(message).includes('DELETE FROM subjects')) {
-        addEventListener('letThrough', send, { once: true });
-      } else {
-        send();
-      }
-    };
-  });
-  return () => page.evaluate(() => dispatchEvent(new Event('letThrough')));
-}
+import { holdSql } from './slowDisk';
 
 /** From the Subject screen. */
 const WAYS_ON: Record<string, (app: AppDriver) => Promise<unknown>> = {
@@ -48,10 +32,10 @@ for (const [name, goOn] of Object.entries(WAYS_ON)) {
     await app.record();
     await app.press('Back');
     await app.tab('Subjects');
-    const letThrough = await holdDeletion(page);
+    const disk = await holdSql(page, /DELETE FROM subjects/);
     await app.press(/^P-001/, 'Edit subject', 'Delete subject', 'Delete', 'Close');
     await goOn(app);
-    await letThrough();
+    await disk.release();
 
     const empty = app.text('No subjects yet – add one');
     const gone = app.text(/^This (subject|recording) has been deleted$/);
