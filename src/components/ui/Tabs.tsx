@@ -17,7 +17,7 @@ interface Props<Value> {
 export function Tabs<Value extends string>({ tabs, value, onChoose }: Props<Value>): ReactNode {
   const ticked = tabs.some(({ done }) => done !== undefined);
   return (
-    <Spanning points={ticked ? 300 : 268}>
+    <Spanning points={ticked ? 320 : 268}>
       <View role="tablist" style={styles.tabs}>
         {tabs.map(tab => {
           const chosen = tab.value === value;

@@ -11,6 +11,7 @@ import type { IconName } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
 import { PictureScreen } from '../../components/ui/PictureScreen';
 import { Spanning } from '../../components/ui/Spanning';
+import { size } from '../../config/theme';
 import { useLiveFace } from '../../hooks/useLiveFace';
 import { useTextRoom } from '../../hooks/useTextScale';
 import { useAppSelector } from '../../store/hooks';
@@ -79,6 +80,7 @@ export function LiveScreen(): ReactNode {
         </>
       }
       middle={<FaceHint />}
+      minClearHeight={mustAsk ? size.chip : undefined}
       // Until the camera has been asked for, that button is the one to keep in view.
       footer={!mustAsk && actions}
     >

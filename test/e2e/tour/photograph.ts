@@ -4,6 +4,7 @@ const MOST_PAGES = 12;
 
 /** Saves a screenshot, and with `scrolling` one more for each screenful that scrolls into view. */
 export async function photograph(page: Page, pathStart: string, scrolling: boolean) {
+  await page.addStyleTag({ content: 'aside#panel { display: none }' });
   const scroller = await page.evaluateHandle(
     paged =>
       [...(document.querySelector('[role=dialog]') ?? document).querySelectorAll('div')].findLast(
@@ -23,7 +24,6 @@ export async function photograph(page: Page, pathStart: string, scrolling: boole
   for (let at = 0; at < MOST_PAGES && (await turnPage(at)); at++) {
     await page.screenshot({
       path: `${pathStart}-${String(at + 1).padStart(2, '0')}.png`,
-      style: '#panel { display: none }',
     });
   }
   await turnPage(0);
