@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { space } from '../../config/theme';
 import type { ExpressionResult } from '../../domain/assessment/results';
 import {
   SHORT_NAMES,
@@ -17,6 +18,8 @@ import { SideBars } from '../charts/SideBars';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 
+const LEAST_BAR_POINTS = 56;
+
 function ExpressionLine({ result }: { result: ExpressionResult }): ReactNode {
   const name = SHORT_NAMES[result.expression];
   const eyes = result.expression === 'eyeClosure';
@@ -25,7 +28,10 @@ function ExpressionLine({ result }: { result: ExpressionResult }): ReactNode {
   const brief = barred && (eyes || typeof result.ratio === 'number');
   // The columns grow with the text, so that every line wraps alike and the bars share one scale.
   const textScale = useTextScale();
-  const figureStyle = [styles.figure, { minWidth: 84 * textScale }];
+  const figureWidth = 84 * textScale;
+  const figureStyle = [styles.figure, { minWidth: figureWidth }];
+  // Left to its content, a phone's layout would give this row the whole line.
+  const flexBasis = LEAST_BAR_POINTS + space.sm + figureWidth;
   return (
     <View
       accessible
@@ -37,7 +43,7 @@ function ExpressionLine({ result }: { result: ExpressionResult }): ReactNode {
         {name}
       </Text>
       {barred && (
-        <View style={[layout.row, styles.measured]}>
+        <View style={[layout.row, styles.measured, { flexBasis }]}>
           <View style={styles.bars}>
             <SideBars label={name} left={left} right={numberOf(right)} />
           </View>
@@ -79,6 +85,6 @@ export function VisitSummary({ results }: { results: AssessmentResults }): React
 
 const styles = StyleSheet.create({
   measured: { flexGrow: 1, maxWidth: '100%' },
-  bars: { flexGrow: 1, minWidth: 56 },
+  bars: { flexGrow: 1, minWidth: LEAST_BAR_POINTS },
   figure: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
 });

@@ -67,7 +67,7 @@ export function SideBars({ label, max = 1, showValues, ...values }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  bars: { flexGrow: 1, justifyContent: 'center', gap: space.xs },
+  bars: { gap: space.xs },
   track: { flex: 1, height: THICKNESS, borderRadius: radius.pill, backgroundColor: palette.card },
   bar: { minWidth: 2, height: THICKNESS, borderRadius: radius.pill, overflow: 'hidden' },
   value: { textAlign: 'right' },
