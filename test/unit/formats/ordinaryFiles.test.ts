@@ -178,6 +178,29 @@ test('times that fit no unit ask for it, and then use it', () => {
   expect(timeAt(read(withUnits(slow, 's')).take, 100)).toBe(100000);
 });
 
+test('a stated unit is followed or asked about, and never guessed past', () => {
+  const inUnits = (unit: string, perMs: number) =>
+    withUnits(
+      withTimes('time', tMs => tMs * perMs),
+      unit,
+    );
+  expect(timeAt(read(inUnits('\u03bcs', 1000)).take, 60)).toBe(1000);
+  expect(timeAt(read(inUnits('\u00b5s', 1000)).take, 60)).toBe(1000);
+  expect(() => read(inUnits('ticks', 1))).toThrow(
+    expect.objectContaining({ question: 'timeUnit' }),
+  );
+});
+
+test('a summary’s word marks a summary only in a column that counts rows', () => {
+  const labelled = withRows(([, ...rest], row) => [
+    row === 1 ? '' : row < 200 ? 'rest' : 'max',
+    ...rest,
+  ]);
+  expect(read(labelled).take.frameCount).toBe(expected.frameCount);
+  const numbered = withCell(1, 0, 'sample') + summary('Total,30090', 1);
+  expect(read(numbered).take.frameCount).toBe(expected.frameCount);
+});
+
 test('a total row neither hides nor fakes a length over the limit', () => {
   function check(csv: string) {
     const bytes = Buffer.from(csv + summary('Total,1077000', 1));

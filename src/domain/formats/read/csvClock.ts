@@ -23,7 +23,7 @@ const NAMES_UNIT: Record<TimeUnit, RegExp> = {
   ns: new RegExp(`^${TIME}(in)?(ns|nsec|nanos|nanoseconds)$`),
 };
 const NAMES_TIME = new RegExp(`^${TIME}s?$`);
-export const NAMES_FRAME = /^frame(index|idx|number|no|id)?$/;
+const NAMES_FRAME = /^frame(index|idx|number|no|id)?$/;
 
 /** `H:MM:SS:FF.sss`, or a time of day with or without its date. */
 const TIME_OF_DAY =
@@ -37,7 +37,8 @@ const LIKELY_STEP_MS = { least: 3, most: 250 };
 
 /** The unit that a cell such as "ms" or "(seconds)" names. */
 export function timeUnitIn(cell = ''): TimeUnit | undefined {
-  const name = bare(cell);
+  // Cells hold UTF-8 bytes, and these two are the Greek mu.
+  const name = bare(cell.replace('\xce\xbc', 'u'));
   return TIME_UNIT_KEYS.find(unit => name === unit || NAMES_UNIT[unit].test(`time${name}`));
 }
 
@@ -104,7 +105,8 @@ function ownClock(
       if (cells.some(cell => TIME_OF_DAY.test(cell))) {
         return { at, msOf: timeOfDayMs, daily: true };
       }
-      const unit = timeUnit ?? timeUnitIn(units[at]) ?? onlyLikelyUnit(cells);
+      const unit =
+        timeUnit ?? (bare(units[at] ?? '') ? timeUnitIn(units[at]) : onlyLikelyUnit(cells));
       if (unit) {
         return scaled(at, TIME_UNITS[unit].ms, `Times were read as ${TIME_UNITS[unit].name}.`);
       }

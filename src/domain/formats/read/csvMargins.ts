@@ -1,6 +1,6 @@
-import { NAMES_FRAME, isTimeOrNumber, timeUnitIn } from './csvClock';
+import { isTimeOrNumber, timeUnitIn } from './csvClock';
 import type { CsvHeader } from './csvHeader';
-import { isMissing } from './csvText';
+import { isMissing, numberIn } from './csvText';
 import { quoted, rowError, type ReadError } from './reading';
 
 const SUMMARY =
@@ -12,13 +12,12 @@ export class Margins {
   /** The cells of the units row, if there is one. */
   units: string[] = [];
   private readonly header: CsvHeader;
-  private readonly startsWithCount: boolean;
+  private lastStart = '';
+  private startBefore = '';
   private ifFollowed?: ReadError;
 
   constructor(header: CsvHeader) {
-    const [name] = header.names;
     this.header = header;
-    this.startsWithCount = name === '' || name === 'index' || NAMES_FRAME.test(name);
   }
 
   /** For a row above the first frame. */
@@ -40,8 +39,10 @@ export class Margins {
    */
   takesSummary(cells: string[], row: number, timeAt: number): boolean {
     const time = timeAt >= 0 ? (cells[timeAt] ?? '') : null;
+    // In a column that has not been counting rows, "max" is a frame's own label.
     const leads =
-      SUMMARY.test(cells[0]) && (this.startsWithCount || (time !== null && isMissing(time)));
+      SUMMARY.test(cells[0]) &&
+      (numberIn(this.lastStart) > numberIn(this.startBefore) || (time !== null && isMissing(time)));
     const label = leads ? cells[0] : time && SUMMARY.test(time) && time;
     if (label) {
       const word = quoted(label.trim());
@@ -52,6 +53,8 @@ export class Margins {
     if (this.ifFollowed) {
       throw this.ifFollowed;
     }
+    this.startBefore = this.lastStart;
+    this.lastStart = cells[0];
     return false;
   }
 }
