@@ -4,7 +4,7 @@ import { median } from '../../src/domain/measures/statistics';
 import { restOf } from '../../src/domain/solver/restingFace';
 import { createSolver } from '../../src/domain/solver/solver';
 import type { Pose } from '../standins/faceScript';
-import { sided, type AJAR } from './studio/poses';
+import { sided, smileAndBrow, type AJAR } from './studio/poses';
 import { loadSightings } from './studio/sightings';
 
 export const SEEN_AVATARS = loadSightings();
@@ -23,19 +23,25 @@ export const solveAvatars = (pose: Pose | typeof AJAR) =>
 export const reading = (pose: Pose, key: ChannelKey) =>
   median(solveAvatars(pose).map(frame => frame[CHANNEL[key]]));
 
-/** What a side moving at this strength reads ÷ what the other reads at full strength. */
-export function weakShare(key: PairKey, strength: number) {
+/** For each avatar and side, what it reads at this strength ÷ what the other reads at 1. */
+function shares(key: PairKey, strength: number, poseOf: (left: number, right: number) => Pose) {
   const { left, right } = PAIR[key];
-  return median([
-    ...solveAvatars(sided(key, strength, 1)).map(frame => frame[left] / frame[right]),
-    ...solveAvatars(sided(key, 1, strength)).map(frame => frame[right] / frame[left]),
-  ]);
+  return [
+    ...solveAvatars(poseOf(strength, 1)).map(frame => frame[left] / frame[right]),
+    ...solveAvatars(poseOf(1, strength)).map(frame => frame[right] / frame[left]),
+  ];
 }
 
-/** The smaller side ÷ the larger, for an even smile and brow raise on a turned head. */
-export function turnedBalance(key: PairKey, degrees: number) {
-  const { left, right } = PAIR[key];
-  const even = { ...sided('mouthSmile', 1, 1), ...sided('browOuterUp', 1, 1) };
-  const frames = [degrees, -degrees].flatMap(headYaw => solveAvatars({ ...even, headYaw }));
-  return median(frames.map(at => Math.min(at[left], at[right]) / Math.max(at[left], at[right])));
+/** The median share, where only this pair moves. */
+export const weakShare = (key: PairKey, strength: number, turn: Pose = {}) =>
+  median(shares(key, strength, (left, right) => ({ ...turn, ...sided(key, left, right) })));
+
+/** Every share, where smile and brow move together. At strength 1, the smaller side ÷ the larger. */
+export function turnedShares(key: PairKey, strength: number, turns: Pose[]) {
+  const all = turns.flatMap(turn =>
+    shares(key, strength, (left, right) => ({ ...turn, ...smileAndBrow(left, right) })),
+  );
+  return strength === 1 ? all.map(share => Math.min(share, 1 / share)) : all;
 }
+
+export const bothWays = (degrees: number): Pose[] => [{ headYaw: degrees }, { headYaw: -degrees }];

@@ -6,13 +6,20 @@ import { SIDE_PLACES, Y } from './points';
 
 /** The movement that reads 1. */
 const FULL_MM = { outerUp: 10, innerUp: 8, down: 5 };
-/** How far a still brow seems to rise over the eye's corners when that eye shuts. */
-const RISE_WITH_BLINK_MM = 1.2;
+/**
+ * What each end of a brow is measured over, and how far that sinks when the eye shuts. The outer
+ * end has only the corner straight below it, so that an error in the head's roll cancels.
+ */
+const BASES = {
+  innerBrow: { place: 'eyeCorners', withBlinkMm: 1.2 },
+  outerBrow: { place: 'outerEyeCorner', withBlinkMm: 2.6 },
+} as const;
 
-function riseMm(face: Movement, side: Side, end: 'innerBrow' | 'outerBrow', frame: Frame): number {
+function riseMm(face: Movement, side: Side, end: keyof typeof BASES, frame: Frame): number {
   const places = SIDE_PLACES[side];
-  const overEyeMm = movedMm(face, places[end], Y) - movedMm(face, places.eyeCorners, Y);
-  return overEyeMm - RISE_WITH_BLINK_MM * frame[PAIR.eyeBlink[side]];
+  const { place, withBlinkMm } = BASES[end];
+  const overEyeMm = movedMm(face, places[end], Y) - movedMm(face, places[place], Y);
+  return overEyeMm - withBlinkMm * frame[PAIR.eyeBlink[side]];
 }
 
 /** The eye's corners rise a little in a squint or an upward gaze, which is no frown. */

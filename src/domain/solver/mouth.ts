@@ -1,9 +1,10 @@
 import { CHANNEL, type Frame } from '../frame';
 import { PAIR, type Side } from '../locations';
-import { DEGREES } from './head';
+import { readCorners, type Corner } from './corners';
+import { LIPS_DRIFT, leftMm, upMm } from './drift';
 import { unmixPair, type ModelFaults } from './models';
-import { OUTWARD, keepRatio, movedMm, positive, type Movement } from './movement';
-import { MIDLINE, SIDE_PLACES, X, Y, type Place } from './points';
+import { keepRatio, positive, shared, type Movement } from './movement';
+import { MIDLINE, SIDE_PLACES } from './points';
 
 /** The movement that reads 1. */
 const FULL_MM = {
@@ -27,30 +28,10 @@ const WITH_JAW = { corner: 0.55, inward: 0.05, upperLip: 0.1 };
 const JAW_SLACK_MM = 4;
 /** How much a lip thins for each millimetre that the mouth widens or opens. */
 const THINNING = 0.3;
-/** How far the models let a still mouth slide and tilt for each degree that the head turns. */
-const DRIFT_MM = { leftWithYaw: 0.09, tiltWithYaw: 0.045, downWithPitch: 0.1 };
-/** Widening corners also go back round the teeth, by this much more than the models report. */
-const UNSEEN_RETREAT = 1;
 
-function leftMm(face: Movement, place: Place): number {
-  return movedMm(face, place, X) - DRIFT_MM.leftWithYaw * (face.head.yaw - face.rest.yaw);
-}
-
-function upMm(face: Movement, place: Place): number {
-  return movedMm(face, place, Y) + DRIFT_MM.downWithPitch * (face.head.pitch - face.rest.pitch);
-}
-
-/** The part that two movements have in common: none if they go opposite ways. */
-function shared(a: number, b: number): number {
-  return positive(Math.min(a, b)) - positive(-Math.max(a, b));
-}
-
-function solveSide(face: Movement, side: Side, jawMm: number, slideMm: number, frame: Frame): void {
-  const { mouthCorner, upperLip } = SIDE_PLACES[side];
-  const tiltMm = OUTWARD[side] * DRIFT_MM.tiltWithYaw * (face.head.yaw - face.rest.yaw);
-  const out = OUTWARD[side] * (leftMm(face, mouthCorner) - slideMm);
-  const up = upMm(face, mouthCorner) + tiltMm + WITH_JAW.corner * jawMm;
-  const lipUp = upMm(face, upperLip) + tiltMm / 2 + WITH_JAW.upperLip * jawMm;
+function solveSide(face: Movement, side: Side, jawMm: number, corner: Corner, frame: Frame): void {
+  const { outMm: out, upMm: up, hiddenMm } = corner;
+  const lipUp = upMm(face, SIDE_PLACES[side].upperLip) + hiddenMm / 2 + WITH_JAW.upperLip * jawMm;
   frame[PAIR.mouthSmile[side]] = (SMILE.out * out + SMILE.up * up) / FULL_MM.smile;
   // A smile widens the mouth as far as it lifts it, and takes the upper lip half way.
   frame[PAIR.mouthStretch[side]] = (out - positive(up)) / FULL_MM.stretch;
@@ -69,19 +50,16 @@ export function solveMouth(face: Movement, { smileLeak }: ModelFaults, frame: Fr
   const jaw = positive(-shared(bottom, 2 * upMm(face, MIDLINE.chin)));
   const sureJaw = Math.min(jaw, 2 * positive(jaw - JAW_SLACK_MM));
 
-  const leftCorner = leftMm(face, SIDE_PLACES.left.mouthCorner);
-  const rightCorner = leftMm(face, SIDE_PLACES.right.mouthCorner);
-  const widened = (leftCorner - rightCorner) / 2;
-  const parallax = -UNSEEN_RETREAT * widened * Math.sin(face.head.yaw / DEGREES);
-  const slide = parallax + shared(leftCorner - parallax, rightCorner - parallax);
+  const corners = readCorners(face, WITH_JAW.corner * sureJaw);
+  const widened = (corners.left.outMm + corners.right.outMm) / 2;
   const thinned = THINNING * (positive(widened) + parted);
-  const lipsLeft = leftMm(face, MIDLINE.upperLipEdge);
+  const lipsLeft = leftMm(face, MIDLINE.upperLipEdge, LIPS_DRIFT);
   const chinLeft = leftMm(face, MIDLINE.chin);
   // Lips pulled aside drag the skin of the chin up to half as far.
   const jawLeft = shared(chinLeft, chinLeft - lipsLeft / 2);
 
-  solveSide(face, 'left', sureJaw, slide, frame);
-  solveSide(face, 'right', sureJaw, slide, frame);
+  solveSide(face, 'left', sureJaw, corners.left, frame);
+  solveSide(face, 'right', sureJaw, corners.right, frame);
   unmixPair(frame, PAIR.mouthSmile, smileLeak);
   keepRatio(frame, PAIR.mouthSmile);
   keepRatio(frame, PAIR.mouthStretch);

@@ -27,6 +27,11 @@ export const positive = (value: number): number => (value > 0 ? value : 0);
 
 export const withinOne = (value: number): number => (value > 1 ? 1 : positive(value));
 
+/** The part that two movements have in common: none if they go opposite ways. */
+export function shared(a: number, b: number): number {
+  return positive(Math.min(a, b)) - positive(-Math.max(a, b));
+}
+
 /** Where a side passes 1, scales both down: clipping only the stronger would hide the difference. */
 export function keepRatio(frame: Frame, { left, right }: BySide<number>): void {
   const larger = Math.max(frame[left], frame[right]);

@@ -5,6 +5,7 @@ export type Place = readonly number[];
 
 const LEFT = {
   eyeCorners: [362, 263],
+  outerEyeCorner: [263],
   upperLid: [386],
   lowerLid: [374],
   iris: [473],
@@ -21,6 +22,7 @@ export const SIDE_PLACES: BySide<SidePlaces> = {
   left: LEFT,
   right: {
     eyeCorners: [133, 33],
+    outerEyeCorner: [33],
     upperLid: [159],
     lowerLid: [145],
     iris: [468],

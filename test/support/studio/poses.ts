@@ -27,6 +27,19 @@ export const TURNS: Pose[] = [
   { headYaw: 12, headPitch: 8, headRoll: -6 },
 ];
 
+/** Turned and tipped at once, at angles that no constant of the solver was chosen on. */
+export const OBLIQUE_TURNS: Pose[] = [
+  { headYaw: 11, headPitch: 9 },
+  { headYaw: -11, headPitch: 9 },
+  { headYaw: 19, headPitch: -7 },
+  { headYaw: -19, headPitch: -7 },
+];
+
+export const smileAndBrow = (left: number, right: number): Pose => ({
+  ...sided('mouthSmile', left, right),
+  ...sided('browOuterUp', left, right),
+});
+
 /** Names the one pose that differs between avatars: lids 2 mm apart. */
 export const AJAR = 'ajar';
 
@@ -49,9 +62,17 @@ export const POSES: Pose[] = [
     smile => ({ ...smile, jawOpen: 0.4 }),
   ),
   ...GAZES,
-  ...TURNS.flatMap(turn => [
+  ...TURNS.flatMap(turn => [turn, { ...turn, ...smileAndBrow(1, 1) }]),
+  ...[{}, ...OBLIQUE_TURNS].flatMap(turn =>
+    [
+      smileAndBrow(1, 1),
+      ...[0, ...STRENGTHS].flatMap(weak => [smileAndBrow(weak, 1), smileAndBrow(1, weak)]),
+    ].map(expression => ({ ...turn, ...expression })),
+  ),
+  ...OBLIQUE_TURNS.flatMap(turn => [
     turn,
-    { ...turn, ...sided('mouthSmile', 1, 1), ...sided('browOuterUp', 1, 1) },
+    { ...turn, ...sided('mouthStretch', 1, 0) },
+    { ...turn, ...sided('mouthStretch', 0, 1) },
   ]),
 ];
 

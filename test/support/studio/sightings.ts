@@ -12,6 +12,11 @@ const STEPS = 10000;
 /** Landmarks by avatar, then by pose. */
 export type Sightings = Record<string, Record<string, number[]>>;
 
+interface StoredAvatar {
+  rest: number[];
+  moves: Record<string, number[]>;
+}
+
 const coordinatesOf = (points: readonly number[]) =>
   points.flatMap(point => [point * 3, point * 3 + 1, point * 3 + 2]);
 
@@ -19,20 +24,29 @@ const coordinatesOf = (points: readonly number[]) =>
 export const packLandmarks = (landmarks: number[]) =>
   coordinatesOf(USED_POINTS).map(at => Math.round(landmarks[at] * STEPS));
 
-export function saveSightings(avatars: Sightings) {
+/** Each pose is stored as its difference from the resting one, which packs much smaller. */
+export function saveSightings(sightings: Sightings) {
+  const avatars = Object.values(sightings).map((poses): StoredAvatar => {
+    const rest = poses[poseName({})];
+    const moves = Object.entries(poses).map(([name, packed]) => [
+      name,
+      packed.map((value, at) => value - rest[at]),
+    ]);
+    return { rest, moves: Object.fromEntries(moves) };
+  });
   writeFileSync(PATH, gzipSync(JSON.stringify({ points: USED_POINTS, avatars })));
 }
 
 /** For each avatar, what face_mesh saw of it in a pose. scripts/sightAvatars.ts makes the file. */
 export function loadSightings() {
-  const file: { points: number[]; avatars: Sightings } = JSON.parse(
+  const file: { points: number[]; avatars: StoredAvatar[] } = JSON.parse(
     gunzipSync(readFileSync(PATH)).toString(),
   );
   const coordinates = coordinatesOf(file.points);
-  return Object.values(file.avatars).map(poses => (pose: Pose | typeof AJAR): Sighting => {
-    const packed = poses[typeof pose === 'string' ? pose : poseName(pose)];
+  return file.avatars.map(({ rest, moves }) => (pose: Pose | typeof AJAR): Sighting => {
+    const move = moves[typeof pose === 'string' ? pose : poseName(pose)];
     const landmarks = new Array<number>(LANDMARK_COUNT * 3).fill(NaN);
-    coordinates.forEach((at, i) => (landmarks[at] = packed[i] / STEPS));
+    coordinates.forEach((at, i) => (landmarks[at] = (rest[i] + move[i]) / STEPS));
     return { landmarks, ...PICTURE };
   });
 }
