@@ -6,14 +6,18 @@ import { useLiveFace } from '../../hooks/useLiveFace';
 import { useRestState } from '../../hooks/useRestState';
 import { Badge } from '../ui/Badge';
 
-const TURNED_AWAY_DEGREES = 20;
+/** A turn disturbs the sides sooner than a nod does. */
+const MOST_YAW_DEGREES = 15;
+const MOST_PITCH_DEGREES = 20;
 
 function hintFor(frame: Frame): string | null {
   if (!frame[TRACKED]) {
     return 'No face found';
   }
-  const turn = Math.max(Math.abs(frame[CHANNEL.headYaw]), Math.abs(frame[CHANNEL.headPitch]));
-  return turn > TURNED_AWAY_DEGREES ? 'Turn to face the camera' : null;
+  const turned =
+    Math.abs(frame[CHANNEL.headYaw]) > MOST_YAW_DEGREES ||
+    Math.abs(frame[CHANNEL.headPitch]) > MOST_PITCH_DEGREES;
+  return turned ? 'Turn to face the camera' : null;
 }
 
 export function FaceHint(): ReactNode {
