@@ -10,7 +10,8 @@ test('the licence sheet opens a notice, and scrolls to its last package', async 
   expect(await rows.count()).toBeLessThan(parts.length / 2);
 
   await rows.first().click();
-  await audit(app, 'PERMISSION & CONDITIONS');
+  await expect(app.text('PERMISSION & CONDITIONS')).toBeVisible();
+  await audit(app.page, 'an open licence');
   await rows.first().click();
   await expect(app.text('PERMISSION & CONDITIONS')).toBeHidden();
 

@@ -21,6 +21,7 @@ export function Button({ label, icon, kind = 'quiet', grow, style, ...rest }: Pr
   const colour = kind === 'main' ? 'ink' : 'text';
   return (
     <Press
+      once
       aria-label={label}
       haptic={kind === 'main'}
       {...rest}

@@ -13,6 +13,7 @@ import { DRIVER } from '../../config/motion';
 import { palette, space } from '../../config/theme';
 import { useCell } from '../../hooks/useCell';
 import { useMotionMs } from '../../hooks/useMotionMs';
+import { isStrayTap } from '../../utils/doubleTap';
 import { layout } from './layout';
 import { openOverlays, type OverlayProps } from './Overlay';
 import { Pinned } from './Pinned';
@@ -48,7 +49,7 @@ function Layer({
       <View
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={() => onClose()}
+        onResponderRelease={({ nativeEvent }) => isStrayTap(nativeEvent) || onClose()}
       />
       <Animated.View
         ref={panel}
@@ -105,7 +106,7 @@ export function OverlayHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, overflow: 'hidden', backgroundColor: palette.scrim },
+  scrim: { flex: 1, backgroundColor: palette.scrim },
   covered: { display: 'none' },
   panel: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   bottom: { justifyContent: 'flex-end' },

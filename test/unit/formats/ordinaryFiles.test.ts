@@ -182,7 +182,7 @@ test('a stated unit is followed or asked about, and never guessed past', () => {
   const inUnits = (unit: string, perMs: number) =>
     withUnits(
       withTimes('time', tMs => tMs * perMs),
-      unit + ','.repeat(60),
+      unit + ',-'.repeat(60),
     );
   expect(timeAt(read(inUnits('\u03bcs', 1000)).take, 60)).toBe(1000);
   expect(timeAt(read(inUnits('\u00b5s', 1000)).take, 60)).toBe(1000);
