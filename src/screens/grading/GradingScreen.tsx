@@ -1,7 +1,9 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { blankGrading, draftOf } from '../../domain/sunnybrook/grading';
+import { useAssessmentResultsQuery } from '../../store/queries/assessments';
 import { useGradingsQuery } from '../../store/queries/gradings';
 import { useRecordingsQuery } from '../../store/queries/recordings';
 import { useSubjectQuery } from '../../store/queries/subjects';
@@ -13,10 +15,13 @@ export function GradingScreen({ route }: ScreenProps<'Grading'>): ReactNode {
   const subject = useSubjectQuery(subjectId);
   const gradings = useGradingsQuery(subjectId);
   const recordings = useRecordingsQuery({ subjectId });
+  const visit = useAssessmentResultsQuery(assessmentId ?? skipToken);
   const saved = gradings.data?.find(({ id }) => id === gradingId);
 
-  if (!subject.data || !recordings.data || (gradingId && !saved)) {
-    const awaited = [subject, gradings, recordings].find(query => !query.data);
+  if (!subject.data || !recordings.data || visit.isLoading || (gradingId && !saved)) {
+    const awaited =
+      [subject, gradings, recordings].find(query => !query.data) ??
+      (visit.isLoading ? visit : undefined);
     return (
       <Screen title={GRADING_TITLE} leading="close">
         <Loaded<unknown>
@@ -35,7 +40,7 @@ export function GradingScreen({ route }: ScreenProps<'Grading'>): ReactNode {
   const draft = saved
     ? draftOf(saved)
     : blankGrading(
-        subject.data.affectedSide,
+        visit.data?.sideInDoubt ? 'unknown' : subject.data.affectedSide,
         { recordingId, assessmentId, recordedAt },
         Date.now(),
       );

@@ -61,7 +61,9 @@ export function useGradingForm(
     haptic('success');
     toast.success(outcome);
     allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   async function store(details: GradingDetails): Promise<void> {

@@ -48,7 +48,7 @@ export function FirstTime({
   if (answer) {
     return (
       <Advice
-        affectedSide={answer}
+        affectedSide={answer === 'unknown' && chosen ? chosen.affectedSide : answer}
         onChangeSide={() => setAnswer(undefined)}
         onStart={() => start(answer)}
       />

@@ -30,7 +30,13 @@ export function NextSteps({ recording, offerGrading, onEdit }: Props): ReactNode
         <Button
           label="Grade"
           grow={1}
-          onPress={() => navigate('Grading', { subjectId, recordingId })}
+          onPress={() =>
+            navigate('Grading', {
+              subjectId,
+              recordingId,
+              assessmentId: recording.assessmentId ?? undefined,
+            })
+          }
         />
       )}
       <Button

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Loaded } from '../../components/ui/Loaded';
+import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
+import { otherSide } from '../../domain/locations';
 import { useCanTrack } from '../../hooks/useCanTrack';
 import { useHistoryQuery } from '../../store/queries/history';
 import type { Subject } from '../../types/model/subject';
@@ -26,9 +28,16 @@ export function Progress({ subject }: { subject: Subject }): ReactNode {
     <Loaded query={query}>
       {({ visits, gradings, events }) => {
         const latest = visits.at(-1);
+        const graded = gradings.at(-1)?.gradedSide;
         return (
           <>
             {canTrack && latest?.finishedAt === null && <UnfinishedVisit visit={latest} />}
+            {graded && otherSide(graded) === subject.affectedSide && (
+              <Notice
+                tone="warning"
+                message={`The latest grading is of the ${graded} side, but the ${subject.affectedSide} is entered as affected. Check it under Gradings.`}
+              />
+            )}
             {gradings.length > 0 && <GradingTrend gradings={gradings} events={events} />}
             {latest && <LatestVisit visit={latest} />}
             {latest || gradings.length > 0 ? (

@@ -30,14 +30,15 @@ export async function loadDiary(
   return subject && { subject, practices: await listPractices(db, subjectId) };
 }
 
-/** Gives the subject, or else the person's own, an affected side and a routine. */
+/** Gives the subject, or else the person's own, an affected side and a routine. Doubt erases no side. */
 export async function setUpPractice(
   db: Database,
   chosen: Subject | null,
-  affectedSide: AffectedSide,
+  answer: AffectedSide,
 ): Promise<Subject> {
   const existing = chosen ?? (await findSubject(db, OWN_CODE));
   const { code = OWN_CODE, conditionNote = null } = existing ?? {};
+  const affectedSide = answer === 'unknown' && existing ? existing.affectedSide : answer;
   const subject = await saveSubject(db, { code, conditionNote, affectedSide }, existing);
   if (!(await routines.get(db, subject.id))) {
     await saveRoutine(db, subject.id, STARTING_ROUTINE);

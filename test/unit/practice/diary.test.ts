@@ -75,6 +75,7 @@ test("setting up makes the person's own subject once, with a short routine", asy
   expect(minutesOf(STARTING_ROUTINE)).toBe(2);
   await saveRoutine(db, me.id, [newExercise('snarl')]);
   await setUpPractice(db, null, 'right');
+  await setUpPractice(db, null, 'unknown');
   expect(await loadPractiser(db, me.id)).toMatchObject({
     subject: { code: 'Me', affectedSide: 'right' },
     exercises: [{ expression: 'snarl' }],
