@@ -9,12 +9,13 @@ import { ask, openQuestions, type Question } from '../utils/ask';
 export function useLeaveGuard(
   guarded: boolean,
   question: Question,
-  onLeave?: () => unknown,
+  { onAsk, onLeave }: { onAsk?(): void; onLeave?(): unknown } = {},
 ): () => void {
   const navigation = useNavigation();
   const allowed = useRef(false);
   usePreventRemove(guarded, async ({ data }) => {
     if (!allowed.current) {
+      onAsk?.();
       if (!(await ask(question))) {
         return;
       }

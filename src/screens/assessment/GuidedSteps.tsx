@@ -12,6 +12,7 @@ import { STEPS } from '../../domain/assessment/protocol';
 import { useGuide } from '../../hooks/useGuide';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLiveFace } from '../../hooks/useLiveFace';
 import { useSideCheckOffer } from '../../hooks/useSideCheckOffer';
 import type { BegunAssessment } from '../../services/assessment/progress';
 import type { Question } from '../../utils/ask';
@@ -43,7 +44,8 @@ export function GuidedSteps({
   // No step may start while the gate offers the side check, or run on behind it.
   const held = !useIsFocused() || sideCheckOffer !== null;
   const running = !held && (run.mode === 'running' || run.mode === 'saving');
-  const allowLeaving = useLeaveGuard(running, LEAVE, run.recorder.discard);
+  const tracking = useLiveFace().status === 'running';
+  const allowLeaving = useLeaveGuard(running && tracking, LEAVE, { onAsk: run.pause });
   useKeepAwake(running);
 
   function finish(anyRecorded: boolean): void {

@@ -36,7 +36,7 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
   const [task, setTask] = useState('');
   const [phase, setPhase] = useState<'setup' | 'countdown' | 'capture' | 'saving'>('setup');
   const recorder = useRecorder(finish);
-  const allowLeaving = useLeaveGuard(phase === 'capture', DISCARD, recorder.discard);
+  const allowLeaving = useLeaveGuard(phase === 'capture', DISCARD, { onLeave: recorder.discard });
   const taskLabel = task.trim() || null;
   useAnnouncement(phase === 'capture' ? 'Recording' : null);
   useKeepAwake(phase !== 'setup');

@@ -49,7 +49,6 @@ test('an assessment and its results @a11y', async ({ app, tour }) => {
   await app.press(LONG_CODE_START, 'Start assessment', 'Skip');
   await tour.stop('assessment-running', 'Hold it gently');
   await tour.overlay('assessment-leave', 'Close');
-  await app.press('Pause');
   await tour.stop('assessment-paused', app.button('Continue'));
 });
 
