@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { AFFECTED_SIDES, type AffectedSide } from '../types/model/subject';
-import { optionalText } from './text';
+import { foldCase, optionalText } from './text';
 
 export const AFFECTED_SIDE_PHRASES: Record<AffectedSide, string> = {
   left: 'Left side affected',
@@ -24,3 +24,14 @@ export const subjectForm = z.object({
 });
 
 export type SubjectDetails = z.output<typeof subjectForm>;
+
+/** P-2 comes before P-10. */
+export function inCodeOrder<Coded extends { code: string }>(subjects: readonly Coded[]): Coded[] {
+  return subjects
+    .map(subject => ({
+      subject,
+      key: foldCase(subject.code).replace(/\d+/g, digits => digits.padStart(12, '0')),
+    }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ subject }) => subject);
+}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { EXPRESSION_NAMES } from './expressions';
+import { EXPRESSION_NAMES, EXPRESSIONS, type Expression } from './expressions';
 import type { LocationKey } from './locations';
+import { MOVEMENT_NAMES } from './practice/routine';
 import { foldCase, optionalText } from './text';
 
 /** The tasks on offer, each with the location that shows it best. */
@@ -17,8 +18,13 @@ export const TASKS: readonly { label: string; location: LocationKey }[] = [
   { label: 'Reading aloud', location: 'jawOpen' },
 ];
 
+export const practiceTask = (expression: Expression): string =>
+  `Practice: ${MOVEMENT_NAMES[expression].toLowerCase()}`;
+
 export function locationForTask(taskLabel: string | null): LocationKey {
-  const task = TASKS.find(({ label }) => foldCase(label) === foldCase(taskLabel ?? ''));
+  const practised = EXPRESSIONS.find(expression => practiceTask(expression) === taskLabel);
+  const name = foldCase(practised ? EXPRESSION_NAMES[practised] : (taskLabel ?? ''));
+  const task = TASKS.find(({ label }) => foldCase(label) === name);
   return task?.location ?? 'mouthSmileLeft';
 }
 

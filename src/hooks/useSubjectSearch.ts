@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { inCodeOrder } from '../domain/subject';
 import { foldCase } from '../domain/text';
 import type { ListedSubject } from '../services/database/subjects';
 import { useSubjectsQuery } from '../store/queries/subjects';
@@ -13,7 +14,8 @@ interface SubjectSearch {
 
 /** Matches codes and condition notes here, since SQLite folds the case of ASCII only. */
 export function useSubjectSearch(search: string): SubjectSearch {
-  const { data: all, error, refetch } = useSubjectsQuery();
+  const { data: listed, error, refetch } = useSubjectsQuery();
+  const all = useMemo(() => listed && inCodeOrder(listed), [listed]);
   const data = useMemo(() => {
     const wanted = foldCase(search);
     return wanted

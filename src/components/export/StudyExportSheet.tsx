@@ -71,12 +71,14 @@ function OpenSheet({ scope, onClose }: Props): ReactNode {
                   assessment results, and each subject’s gradings and events.
                 </Text>
               </Card>
-              <Toggle
-                label="Include every frame"
-                hint={framesHint(frameCount)}
-                value={frames}
-                onChange={setFrames}
-              />
+              {frameCount > 0 && (
+                <Toggle
+                  label="Include every frame"
+                  hint={framesHint(frameCount)}
+                  value={frames}
+                  onChange={setFrames}
+                />
+              )}
               <Toggle
                 label="Include notes and raters’ names"
                 hint="Free text can identify a person."

@@ -5,6 +5,7 @@ import { useActiveSubject } from '../../hooks/useActiveSubject';
 import { useTextRoom } from '../../hooks/useTextScale';
 import { useAppDispatch } from '../../store/hooks';
 import { subjectActivated } from '../../store/slices/activeSubject';
+import { headerCode } from '../../utils/shortCode';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Press } from '../ui/Press';
@@ -20,7 +21,7 @@ export function ActiveSubjectPill({ wide }: { wide?: boolean }): ReactNode {
   return (
     <>
       <Press
-        aria-label={subject ? `Subject: ${subject.code}` : 'Choose a subject'}
+        aria-label={subject ? `Subject: ${headerCode(subject.code)}` : 'Choose a subject'}
         onPress={() => setChoosing(true)}
         style={[layout.row, wide ? [layout.card, styles.field] : styles.pill]}
       >
@@ -31,7 +32,7 @@ export function ActiveSubjectPill({ wide }: { wide?: boolean }): ReactNode {
           ellipsizeMode="middle"
           style={wide ? layout.fill : layout.shrink}
         >
-          {subject?.code ?? (wide ? 'Choose a subject' : 'Subject')}
+          {headerCode(subject?.code ?? (wide ? 'Choose a subject' : 'Subject'))}
         </Text>
         <Icon name="chevron-down" size={20} />
       </Press>

@@ -108,7 +108,7 @@ export function describeSynkinesis({
   }
   return synkinesis < LEAST_DIFFERENCE
     ? `Excess under ${LEAST_DIFFERENCE} in the locations watched.`
-    : `Excess of ${figureText(synkinesis)} on the ${ratioSide} (${PAIR[synkinesisAt].label.toLowerCase()}).`;
+    : `Excess of ${figureText(synkinesis)} on the ${ratioSide} (${PAIR[synkinesisAt].label.toLowerCase()}), allowing for how far that side moved.`;
 }
 
 export function sideQuestion(affected: Side): string {

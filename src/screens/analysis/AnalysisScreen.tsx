@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { ExportSheet } from '../../components/export/ExportSheet';
-import { recordingTitle } from '../../components/recording/describe';
+import { firstSite, recordingTitle } from '../../components/recording/describe';
 import { RecordingFacts } from '../../components/recording/RecordingFacts';
 import { IconButton } from '../../components/ui/IconButton';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { Tabs } from '../../components/ui/Tabs';
-import { siteForTask, type Site } from '../../domain/measures/sites';
+import { type Site } from '../../domain/measures/sites';
 import { useTake } from '../../hooks/useTake';
 import type { ScreenProps } from '../../types/navigation';
-import { shortCode } from '../../utils/shortCode';
+import { afterCode, shortCode } from '../../utils/shortCode';
 import { AllLocations } from './AllLocations';
 import { Neurology } from './Neurology';
 import { NothingTracked } from './NothingTracked';
@@ -42,7 +42,7 @@ export function AnalysisScreen({ route }: ScreenProps<'Analysis'>): ReactNode {
   return (
     <Screen
       title="Analysis"
-      subtitle={opened && `${shortCode(opened.subjectCode)} · ${recordingTitle(opened)}`}
+      subtitle={opened && afterCode(shortCode(opened.subjectCode), recordingTitle(opened))}
       actions={
         opened && (
           <IconButton icon="export-variant" label="Export" onPress={() => setExporting(true)} />
@@ -58,7 +58,7 @@ export function AnalysisScreen({ route }: ScreenProps<'Analysis'>): ReactNode {
               <Panel
                 recording={recording}
                 take={take}
-                site={site ?? siteForTask(recording.taskLabel)}
+                site={site ?? firstSite(recording)}
                 onChooseSite={chooseSite}
               />
             ) : (

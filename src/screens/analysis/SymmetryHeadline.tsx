@@ -61,19 +61,23 @@ function Measure({ name, figure, textAlign }: MeasureProps): ReactNode {
 
 export function SymmetryHeadline({ summary }: { summary: SiteSummary }): ReactNode {
   const stacked = useNarrow();
+  const remark = (
+    <Text variant="small" colour="ink" style={stacked && styles.between}>
+      {remarkOn(summary)}
+    </Text>
+  );
   return (
     <HeadlineCard>
       <View style={!stacked && styles.measures}>
         <Measure name="Movement balance" figure={summary.balance} textAlign="left" />
+        {stacked && remark}
         <Measure
           name="Symmetry index"
           figure={summary.symmetryIndex}
           textAlign={stacked ? 'left' : 'right'}
         />
       </View>
-      <Text variant="small" colour="ink">
-        {remarkOn(summary)}
-      </Text>
+      {!stacked && remark}
     </HeadlineCard>
   );
 }
@@ -82,5 +86,6 @@ const styles = StyleSheet.create({
   measures: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
   // With no width of its own, a reason wraps under its name rather than widen the column.
   figure: { width: 0, flexGrow: 1 },
+  between: { marginBottom: space.md },
   reason: { paddingVertical: space.sm },
 });

@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SitePicker } from '../../components/charts/SitePicker';
+import { firstSite } from '../../components/recording/describe';
 import { RecordingFacts } from '../../components/recording/RecordingFacts';
 import { Loaded } from '../../components/ui/Loaded';
 import { Notice } from '../../components/ui/Notice';
@@ -13,7 +14,7 @@ import {
   sharedStep,
   type Both,
 } from '../../domain/comparison/choices';
-import { siteForTask, type Site } from '../../domain/measures/sites';
+import { type Site } from '../../domain/measures/sites';
 import type { OpenedTake } from '../../services/database/takes';
 import { useAssessmentResultsQuery } from '../../store/queries/assessments';
 import { AssessmentDifferences } from './AssessmentDifferences';
@@ -34,7 +35,7 @@ export function Comparison({ opened, onShow }: Props): ReactNode {
   const comparable = shareTracker(recordings);
   const step = sharedStep(recordings);
   const [chosenSite, setSite] = useState<Site>();
-  const site = (!step && chosenSite) || siteForTask(b.recording.taskLabel);
+  const site = (!step && chosenSite) || firstSite(b.recording);
 
   const first = useAssessmentResultsQuery((step && a.recording.assessmentId) ?? skipToken);
   const second = useAssessmentResultsQuery((step && b.recording.assessmentId) ?? skipToken);

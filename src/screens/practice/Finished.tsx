@@ -8,7 +8,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { movementsOf } from '../../domain/practice/bout';
-import { MOVEMENT_NAMES } from '../../domain/practice/routine';
+import { practiceTask } from '../../domain/tasks';
 import { useDatabase } from '../../hooks/useDatabase';
 import { useRecordingCircumstances } from '../../hooks/useRecordingCircumstances';
 import { saveTake } from '../../services/database/takes';
@@ -24,7 +24,7 @@ export function Finished({ subjectId, run }: { subjectId: string; run: PracticeR
   async function keep(): Promise<void> {
     // Each bout keeps its id, so trying again after a full disk doubles nothing.
     for (const { id, take, cues, startedAt, movement } of run.bouts) {
-      const taskLabel = `Practice: ${MOVEMENT_NAMES[movement.expression].toLowerCase()}`;
+      const taskLabel = practiceTask(movement.expression);
       await saveTake(db, take, {
         ...circumstances(),
         viewMode: 'mask',

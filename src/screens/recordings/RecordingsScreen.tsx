@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StudyExportSheet } from '../../components/export/StudyExportSheet';
 import { RecordingList } from '../../components/recording/RecordingList';
 import { Button } from '../../components/ui/Button';
@@ -8,7 +8,9 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { useDatabase } from '../../hooks/useDatabase';
 import { listRecordingIds, type RecordingFilter } from '../../services/database/recordings';
+import type { StudyScope } from '../../services/export/studyScope';
 import { useRecordingsQuery } from '../../store/queries/recordings';
+import { useSubjectsQuery } from '../../store/queries/subjects';
 import { Filters } from './Filters';
 import { SelectionActions } from './SelectionActions';
 
@@ -18,7 +20,19 @@ export function RecordingsScreen(): ReactNode {
   const some = Boolean(useRecordingsQuery({ limit: 1 }).data?.length);
   const [filter, setFilter] = useState<RecordingFilter>({});
   const [selection, setSelection] = useState<ReadonlySet<string>>();
-  const [exporting, setExporting] = useState(false);
+  const [exported, setExported] = useState<StudyScope>();
+  const subjects = useSubjectsQuery().data;
+  if (filter.subjectId && subjects?.every(({ id }) => id !== filter.subjectId)) {
+    setFilter({});
+  }
+  // What was selected may be deleted on another screen.
+  useEffect(() => navigation.addListener('blur', () => setSelection(undefined)), [navigation]);
+
+  async function exportShown(): Promise<void> {
+    const { subjectId, ...narrower } = filter;
+    const narrowed = Object.values(narrower).some(value => value !== undefined);
+    setExported(narrowed ? { recordingIds: await listRecordingIds(db, filter) } : { subjectId });
+  }
   const toggle = useCallback((id: string) => {
     setSelection(before => {
       const after = new Set(before);
@@ -50,12 +64,8 @@ export function RecordingsScreen(): ReactNode {
           label="Import"
           onPress={() => navigation.navigate('Import')}
         />
-        {some && (
-          <IconButton
-            icon="export-variant"
-            label="Export study"
-            onPress={() => setExporting(true)}
-          />
+        {Boolean(subjects?.length) && (
+          <IconButton icon="export-variant" label="Export study" onPress={exportShown} />
         )}
       </>
     ),
@@ -77,12 +87,7 @@ export function RecordingsScreen(): ReactNode {
         onToggle={toggle}
         empty={some ? noMatch : undefined}
       />
-      {exporting && (
-        <StudyExportSheet
-          scope={filter.subjectId ? { subjectId: filter.subjectId } : {}}
-          onClose={() => setExporting(false)}
-        />
-      )}
+      {exported && <StudyExportSheet scope={exported} onClose={() => setExported(undefined)} />}
     </Screen>
   );
 }

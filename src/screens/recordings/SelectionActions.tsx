@@ -12,7 +12,7 @@ import { useDeleteRecordings } from '../../hooks/useDeleteRecordings';
 import { labelRecordings, moveRecordings } from '../../services/database/recordingEdits';
 import { listRecordings } from '../../services/database/recordings';
 import type { Subject } from '../../types/model/subject';
-import { ask } from '../../utils/ask';
+import { ask, askToDiscard } from '../../utils/ask';
 import { countOf } from '../../utils/format';
 import { toast } from '../../utils/toast';
 
@@ -22,9 +22,14 @@ export function SelectionActions({ ids, onDone }: { ids: string[]; onDone(): voi
   const deleteRecordings = useDeleteRecordings();
   const [open, setOpen] = useState<'relabel' | 'move' | 'export'>();
   const [task, setTask] = useState('');
-  const close = (): void => setOpen(undefined);
+
   const counted = countOf(ids.length, 'recording');
   const disabled = ids.length === 0;
+
+  function close(): void {
+    setOpen(undefined);
+    setTask('');
+  }
 
   async function relabel(): Promise<void> {
     await labelRecordings(db, ids, { taskLabel: task.trim() || null });
@@ -65,8 +70,14 @@ export function SelectionActions({ ids, onDone }: { ids: string[]; onDone(): voi
       <Sheet
         title={`Relabel ${counted}`}
         visible={open === 'relabel'}
-        onClose={close}
-        footer={<Button kind="main" label="Save" onPress={relabel} />}
+        onClose={async () => (await askToDiscard(task !== '')) && close()}
+        footer={
+          task.trim() ? (
+            <Button kind="main" label="Save" onPress={relabel} />
+          ) : (
+            <Button label="Remove their task" onPress={relabel} />
+          )
+        }
       >
         <TaskField value={task} onChange={setTask} />
       </Sheet>

@@ -3,12 +3,12 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Sparkline } from '../../components/charts/Sparkline';
 import { MaskView } from '../../components/mask/MaskView';
 import { Transport } from '../../components/mask/Transport';
-import { briefSubtitle, recordingTitle } from '../../components/recording/describe';
+import { briefSubtitle, firstSite, recordingTitle } from '../../components/recording/describe';
 import { RecordingFacts } from '../../components/recording/RecordingFacts';
+import { Badge } from '../../components/ui/Badge';
 import { Header } from '../../components/ui/Header';
 import { IconButton } from '../../components/ui/IconButton';
 import { PictureScreen } from '../../components/ui/PictureScreen';
-import { siteForTask } from '../../domain/measures/sites';
 import { FRONT_VIEW } from '../../domain/orbit';
 import { restingValues } from '../../domain/restingValues';
 import { takeFacts } from '../../domain/take';
@@ -16,6 +16,7 @@ import { useMotionMs } from '../../hooks/useMotionMs';
 import { usePlayback, useTakeFeed } from '../../hooks/usePlayback';
 import { useShortScreen } from '../../hooks/useShortScreen';
 import type { OpenedTake } from '../../services/database/takes';
+import { useAppSelector } from '../../store/hooks';
 import type { RootStackParamList } from '../../types/navigation';
 import { createCell } from '../../utils/cell';
 import { ChartKey } from './ChartKey';
@@ -33,6 +34,7 @@ const PLAIN_VIEW: ViewOptions = { headStill: false, heatMap: false, orbitButtons
 
 export function Player({ recording, take, atMs, raw, fromGrading }: Props): ReactNode {
   const { navigate } = useNavigation();
+  const mirroring = useAppSelector(state => state.mask.mirrorMode !== 'off');
   const mayMove = useMotionMs() > 0;
   const { durationMs } = useMemo(() => takeFacts(take), [take]);
   const playback = usePlayback(durationMs, {
@@ -40,7 +42,7 @@ export function Player({ recording, take, atMs, raw, fromGrading }: Props): Reac
     playing: mayMove && atMs === undefined,
   });
   const feed = useTakeFeed(playback, take);
-  const site = siteForTask(recording.taskLabel);
+  const site = firstSite(recording);
   const [orbit] = useState(() => createCell(FRONT_VIEW));
   const [options, setOptions] = useState(PLAIN_VIEW);
   const heatFrom = useMemo(
@@ -87,6 +89,9 @@ export function Player({ recording, take, atMs, raw, fromGrading }: Props): Reac
       }
       middle={
         <>
+          {raw && mirroring && (
+            <Badge glass icon="flip-horizontal" label="Mirror mode is off here" />
+          )}
           <GapSign playback={playback} take={take} />
           <ViewControls orbit={orbit} options={options} onChange={setOptions} />
         </>

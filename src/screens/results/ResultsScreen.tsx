@@ -17,7 +17,7 @@ import type { ScreenProps } from '../../types/navigation';
 import { ask, type Question } from '../../utils/ask';
 import { formatDateTime } from '../../utils/format';
 import { toast } from '../../utils/toast';
-import { shortCode } from '../../utils/shortCode';
+import { afterCode, shortCode } from '../../utils/shortCode';
 import { ExpressionCard } from './ExpressionCard';
 import { GradeButton } from './GradeButton';
 import { MissingSteps } from './MissingSteps';
@@ -88,7 +88,9 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
     if (await ask(DELETE)) {
       await deleteAssessment(db, assessmentId);
       toast.success('Assessment deleted');
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     }
   }
 
@@ -97,7 +99,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
       title="Results"
       subtitle={
         results
-          ? `${shortCode(results.subject.code)} · ${formatDateTime(results.startedAt)}`
+          ? afterCode(shortCode(results.subject.code), formatDateTime(results.startedAt))
           : undefined
       }
       actions={

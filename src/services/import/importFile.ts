@@ -31,6 +31,7 @@ export async function importFile(
     taskLabel,
     startedAt,
     status: 'imported',
+    notes: `Imported from ${file.name}`,
     sidesMadeWith: sides,
     sidesChecked: labels.sidesChecked ? sides : null,
   });
