@@ -153,3 +153,15 @@ test('accents are printed, and a character that the font lacks is marked and exp
   expect(text).toContain('□ stands for a character');
   expect(title).toBe('Facial movement report: Zoë 山田');
 });
+
+test('events of one day share a marker, clear of a full score', async () => {
+  const report = await reportOf({
+    visits: [
+      { daysAgo: 30, graded: { right: 'wide absent drooped 13212 00000' } },
+      { daysAgo: 2, graded: { right: 'normal normal normal 55555 00000' } },
+    ],
+    events: (['injection', 'surgery', 'therapy'] as const).map(kind => ({ daysAgo: 2, kind })),
+  });
+  expect(report.pieces.map(({ text }) => text)).toContain('1–3');
+  expectTidy(report);
+});

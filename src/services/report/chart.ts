@@ -26,6 +26,7 @@ interface Chart {
 
 const TICK = { ...SMALL, size: 6 };
 const DATE_WIDTH = 44;
+const markerRadius = (label: string): number => Math.max(4.5, 2 + 1.4 * label.length);
 
 /** Left is solid with filled points, and right is dashed with hollow ones. */
 export function drawTrace(pen: Pen, points: [number, number][], side?: Side): void {
@@ -42,7 +43,7 @@ export function drawChart(
 ): void {
   const dates = datesOf(series).sort((a, b) => a - b);
   const near = eventsNear(events, dates);
-  const headroom = (valued ? 24 : 18) + (near.length > 0 ? 8 : 0);
+  const headroom = (near.length > 0 ? 28 : 16) + (valued ? 10 : 2);
   const plot = {
     x: box.x + 16,
     y: box.y + headroom,
@@ -80,7 +81,7 @@ export function drawChart(
   }
   const numbered = spacedOut(
     near.map(event => xOf(event.happenedAt)),
-    11,
+    2 * markerRadius(`${events.length}–${events.length}`) + 1,
   );
   for (const event of near) {
     const x = xOf(event.happenedAt);
@@ -92,10 +93,16 @@ export function drawChart(
       { ink: 'soft', dashes: [1, 2] },
     );
   }
+  // Events too close to be told apart share the nearest marker.
+  const markerOf = (at: number): number =>
+    numbered.reduce((best, x) => (Math.abs(x - xOf(at)) < Math.abs(best - xOf(at)) ? x : best));
   for (const x of numbered) {
-    const number = events.findIndex(event => xOf(event.happenedAt) === x) + 1;
-    pen.disc(x, box.y + 19, 4.5, 'paper', 'soft');
-    pen.text(String(number), x, box.y + 21, { size: 5.5, bold: true, align: 'centre' });
+    const numbers = near
+      .filter(event => markerOf(event.happenedAt) === x)
+      .map(event => events.indexOf(event) + 1);
+    const label = [...new Set([numbers[0], numbers.at(-1)])].join('–');
+    pen.disc(x, box.y + 18, markerRadius(label), 'paper', 'soft');
+    pen.text(label, x, box.y + 20, { size: 5.5, bold: true, align: 'centre' });
   }
   for (const { points, side } of series) {
     linesByTracker(points).forEach(line =>
