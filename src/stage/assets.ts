@@ -1,4 +1,4 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { RepeatWrapping, SRGBColorSpace, LinearFilter, TextureLoader, type Texture } from 'three';
 import {
   GLTFLoader,
@@ -28,7 +28,7 @@ function imagesAsData(parser: GLTFParser): GLTFLoaderPlugin {
     async beforeRoot() {
       for (const image of images) {
         const bytes = new Uint8Array(await parser.getDependency('bufferView', image.bufferView!));
-        image.uri = `data:${image.mimeType};base64,${fromByteArray(bytes)}`;
+        image.uri = `data:${image.mimeType};base64,${toBase64(bytes)}`;
         delete image.bufferView;
       }
     },
@@ -38,7 +38,7 @@ function imagesAsData(parser: GLTFParser): GLTFLoaderPlugin {
 }
 
 export async function readGlb(avatarId: string): Promise<GLTF> {
-  const bytes = toByteArray(await readBase64(`avatars/${avatarId}.glb`));
+  const bytes = fromBase64(await readBase64(`avatars/${avatarId}.glb`));
   return new GLTFLoader().register(imagesAsData).parseAsync(bytes.buffer as ArrayBuffer, '');
 }
 

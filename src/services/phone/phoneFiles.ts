@@ -1,4 +1,4 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { strToU8 } from 'fflate';
 import { Platform } from 'react-native';
 import * as fs from 'react-native-fs';
@@ -27,7 +27,7 @@ export const phoneFiles: Files = {
       append(data) {
         // react-native-fs would encode text a character at a time.
         const bytes = typeof data === 'string' ? strToU8(data) : data;
-        return fs.appendFile(path, fromByteArray(bytes), 'base64');
+        return fs.appendFile(path, toBase64(bytes), 'base64');
       },
       remove: () => remove(path),
     };
@@ -49,7 +49,7 @@ export const phoneFiles: Files = {
   pick: pickFiles,
 
   async readFont(name) {
-    return toByteArray(
+    return fromBase64(
       Platform.OS === 'ios'
         ? await fs.readFile(`${fs.MainBundlePath}/${name}.ttf`, 'base64')
         : await fs.readFileAssets(`fonts/${name}.ttf`, 'base64'),

@@ -1,3 +1,4 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import {
   errorCodes,
   isErrorWithCode,
@@ -5,7 +6,6 @@ import {
   pick,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import { toByteArray } from 'base64-js';
 import { read, stat, unlink } from 'react-native-fs';
 import FileSlice from '../../../specs/NativeFileSliceIOS';
 import type { PickedFile } from '../files/files';
@@ -52,7 +52,7 @@ async function openPicked(picked: DocumentPickerResponse): Promise<PickedFile> {
     sizeBytes,
     async read(offset, length) {
       const count = Math.min(length, sizeBytes - offset);
-      return toByteArray(path && count > 0 ? await readBase64(path, count, offset) : '');
+      return fromBase64(path && count > 0 ? await readBase64(path, count, offset) : '');
     },
   };
 }

@@ -7,7 +7,7 @@ import type { Take } from '../../take';
 import { rowLines, text, type Column, type Field } from '../write/columns';
 import type { Piece } from '../write/pieces';
 
-/** What the tables' rows are made from. Each is read and let go before the next. */
+/** What the tables' rows are made from. */
 export interface StudyItems {
   subject: { subject: Subject };
   recording: { recording: RecordingWithSubject };
