@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
-import { AppState, StatusBar, StyleSheet } from 'react-native';
+import { AppState, StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -8,7 +8,7 @@ import { palette } from './src/config/theme';
 import { DatabaseContext } from './src/hooks/useDatabase';
 import { LiveFaceContext } from './src/hooks/useLiveFace';
 import { ServicesContext } from './src/hooks/useServices';
-import { DeviceTextScale } from './src/hooks/useTextScale';
+import { Display } from './src/hooks/useTextScale';
 import { RootStack } from './src/navigation/RootStack';
 import { LaunchFailed } from './src/screens/failure/LaunchFailed';
 import type { Services } from './src/services/services';
@@ -53,16 +53,19 @@ function Launching({ services }: Props): ReactNode {
 }
 
 export default function App({ services }: Props): ReactNode {
+  const textScale = services.useTextScale();
+  const { width } = useWindowDimensions();
+  const display = useMemo(() => ({ textScale, width }), [textScale, width]);
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <StatusBar barStyle="light-content" />
         <ServicesContext value={services}>
-          <DeviceTextScale value={services.useTextScale()}>
+          <Display value={display}>
             <ErrorBoundary FallbackComponent={LaunchFailed}>
               <Launching services={services} />
             </ErrorBoundary>
-          </DeviceTextScale>
+          </Display>
         </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -11,6 +11,8 @@ export function List<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Ite
   const paddingBottom = useBottomSpace();
   return (
     <FlatList
+      // With no row to take the focus, a keyboard could not scroll it.
+      tabIndex={props.data?.length ? undefined : 0}
       keyboardShouldPersistTaps="handled"
       windowSize={3}
       maxToRenderPerBatch={6}

@@ -11,7 +11,7 @@ import { isMeasured } from '../../domain/take';
 import { useFeedValue } from '../../hooks/useFeedValue';
 import { useLiveFace } from '../../hooks/useLiveFace';
 import { useServices } from '../../hooks/useServices';
-import { useTextScale } from '../../hooks/useTextScale';
+import { useNarrow, useTextScale } from '../../hooks/useTextScale';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { maskChanged } from '../../store/slices/mask';
 
@@ -49,6 +49,7 @@ export function PreviewBar(): ReactNode {
   const location = LOCATIONS[useAppSelector(state => state.mask.previewLocationIndex)];
   const { index, side, label } = location;
   const measured = isMeasured(useServices().tracker.profile, location.key);
+  const narrow = useNarrow();
   const levelOf = useCallback((frame: Frame) => frame[index], [index]);
   return (
     <View style={[layout.card, styles.card]}>
@@ -60,10 +61,10 @@ export function PreviewBar(): ReactNode {
           onChoose={previewLocationIndex => dispatch(maskChanged({ previewLocationIndex }))}
           style={layout.shrink}
         >
-          <Text style={layout.shrink}>
+          <Text variant={narrow ? 'small' : 'body'} style={layout.shrink}>
             {side !== 'none' && (
               <>
-                <Text variant="strong" colour={side}>
+                <Text variant={narrow ? 'label' : 'strong'} colour={side}>
                   {SIDE_NAMES[side]}
                 </Text>
                 {' · '}
