@@ -22,11 +22,7 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: chromiumOptions(),
   },
-  projects: [
-    { name: 'app', testIgnore: 'tour/*' },
-    tourOn('phone', 1, { audited: true }),
-    tourOn('small', 2),
-  ],
+  projects: [{ name: 'app', testIgnore: 'tour/*' }, tourOn('small', 2)],
   webServer: {
     command: `npm run -s build:web && vite preview --config dev/vite.config.mts --strictPort --port ${port}`,
     port,

@@ -8,8 +8,7 @@ const DEVICES = {
 export interface TourOptions {
   device: (typeof DEVICES)['phone'];
   textScale: number;
-  /** Runs axe at each stop. */
-  audited: boolean;
+
   /** Saves each stop's screenshots in this folder. */
   album?: string;
   stage: 'drawn' | 'none';
@@ -20,7 +19,7 @@ export const DEVICE_NAMES = Object.keys(DEVICES) as (keyof typeof DEVICES)[];
 /** A Playwright project that takes the tour on one device. */
 export function tourOn(name: keyof typeof DEVICES, textScale: number, more?: Partial<TourOptions>) {
   const device = DEVICES[name];
-  const tourOptions: TourOptions = { device, textScale, audited: false, stage: 'none', ...more };
+  const tourOptions: TourOptions = { device, textScale, stage: 'none', ...more };
   return {
     name: `${name}-${100 * textScale}`,
     testDir: __dirname,

@@ -42,13 +42,12 @@ class Tour {
       .configure({ soft: true })
       .poll(() => page.evaluate(layoutFaults, safe), { message: name, timeout: SETTLE_MS })
       .toEqual([]);
-    if (options.audited) {
-      await audit(page, name);
-    }
+
     if (options.album) {
       await expect(page.locator('[aria-busy=true]:visible')).toHaveCount(0);
       await photograph(page, join(options.album, name, test.info().project.name), !typing);
     }
+    await audit(page, name);
   }
 
   /** Opens a sheet or dialog, which must take the focus, and closes it with Escape. */
