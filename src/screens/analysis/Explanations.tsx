@@ -10,7 +10,7 @@ const MEANINGS = {
   Chart:
     'values run from 0 to the tracker’s fullest movement, 1. A grey band is a gap in tracking.',
   Blinks:
-    'are marked along the top of the chart. Partial blinks count, and closures held for over half a second do not. Duration is the time spent beyond half depth.',
+    'are marked along the top of the chart. Partial blinks count, and closures held for over 0.65 seconds do not. Duration is the time spent beyond half depth.',
   'Depth as the other blinks':
     'shows how far an eye closes even when it moves too little to count.',
   'Gaze range':

@@ -75,23 +75,25 @@ export function Player({ recording, take, atMs, raw, fromGrading }: Props): Reac
         </OrbitArea>
       )}
       top={
-        <Header
-          glass
-          title={recordingTitle(recording)}
-          subtitle={briefSubtitle(recording)}
-          actions={
-            <IconButton glass icon="drama-masks" label="Mask settings" onPress={openSettings} />
-          }
-        />
+        <>
+          <Header
+            glass
+            title={recordingTitle(recording)}
+            subtitle={briefSubtitle(recording)}
+            actions={
+              <IconButton glass icon="drama-masks" label="Mask settings" onPress={openSettings} />
+            }
+          />
+          {raw && mirroring && (
+            <Badge glass icon="flip-horizontal" label="Mirror mode is off here" />
+          )}
+        </>
       }
       footer={
         <NextSteps recording={recording} offerGrading={!fromGrading} onEdit={playback.pause} />
       }
       middle={
         <>
-          {raw && mirroring && (
-            <Badge glass icon="flip-horizontal" label="Mirror mode is off here" />
-          )}
           <GapSign playback={playback} take={take} />
           <ViewControls orbit={orbit} options={options} onChange={setOptions} />
         </>
